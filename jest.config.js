@@ -1,0 +1,15 @@
+module.exports = {
+  projects: [
+    {
+      // Rules, storage and stores need no React Native, so they run as plain Node code.
+      displayName: 'logic',
+      roots: ['contract', 'sheets', 'catalog', 'mobile/src', 'dev', 'test'].map(
+        folder => `<rootDir>/${folder}`,
+      ),
+      testMatch: ['**/*.spec.ts'],
+      transform: { '\\.[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: ['/node_modules/(?!(uuid|supercluster|kdbush|d3-[a-z]+)/)'],
+    },
+    '<rootDir>/{mobile,backend,test/phone}/jest.config.js',
+  ],
+};
