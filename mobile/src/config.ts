@@ -1,0 +1,5 @@
+/** The settings that a build fixes. An entry point hands them to `App`. */
+export interface Config {
+  apiUrl: string;
+  version: string;
+}
