@@ -50,3 +50,9 @@ export const catalogSchema = z.object({
   attractions: z.array(attractionSchema),
 });
 export type Catalog = z.infer<typeof catalogSchema>;
+
+/** `since` is the version that the phone already has. */
+export const catalogQuerySchema = z.object({
+  since: z.coerce.number().int().nonnegative().default(0),
+});
+export type CatalogQuery = z.infer<typeof catalogQuerySchema>;

@@ -1,0 +1,27 @@
+/** Where each request goes, below the API's address. Any of them can fail with an `ErrorBody`. */
+export const PATHS = {
+  /** POST `CodeRequest` → 200 `CodeSent` */
+  register: '/auth/register',
+  /** POST `LoginRequest` → 200 `Session`, or `CodeSent` if it had no code */
+  login: '/auth/login',
+  /** POST with a token → 204 */
+  logout: '/auth/logout',
+  /** DELETE with a token → 204. The account's photos and tokens go with it. */
+  account: '/account',
+  /** A web page that deletes an account without the app. */
+  accountDeletionPage: '/account/delete',
+  /** GET with `CatalogQuery` → 200 `Catalog`, whose lists are empty if there is nothing newer */
+  catalog: '/catalog',
+  /** POST `UploadRequest` and `PHOTO_FIELD` as multipart, with a token → 201 `Uploaded` */
+  photos: '/photos',
+  /** GET → 200 `CommunityPhoto[]` */
+  dailyPhotos: '/photos/daily',
+  /** POST `WithdrawalRequest`, with no token → 204 */
+  withdrawals: '/photos/withdrawals',
+  /** GET → 200 JPEG; 404 while the photo is not yet eligible, and once withdrawn or hidden */
+  image: (key: string): string => `/photos/${key}/image`,
+  /** As `image`, but small. */
+  thumbnail: (key: string): string => `/photos/${key}/thumbnail`,
+  /** POST `ReportRequest`, with a token if there is one → 204 */
+  reports: (key: string): string => `/photos/${key}/reports`,
+} as const;
