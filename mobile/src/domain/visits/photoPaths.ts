@@ -1,0 +1,9 @@
+export const PHOTO_FOLDER = 'photos';
+
+export function photoPath(photoId: string): string {
+  return `${PHOTO_FOLDER}/${photoId}.jpg`;
+}
+
+export function thumbnailPath(photoId: string): string {
+  return `${PHOTO_FOLDER}/${photoId}.thumb.jpg`;
+}

@@ -1,0 +1,86 @@
+import { sumBy } from 'es-toolkit';
+import { compareText } from '../text';
+import { MINUTE, type Instant } from '../time';
+import type { MealLog, NoteEntry, Photo, RideLog, Visit } from './visit';
+
+export type TimelineItem = { id: string; at: Instant } & (
+  | { kind: 'ride'; ride: RideLog }
+  | { kind: 'meal'; meal: MealLog; photo: Photo | null }
+  | { kind: 'note'; note: NoteEntry }
+  | { kind: 'photos'; photos: Photo[] }
+);
+
+/** Photos within this long of each other, with nothing between them, share a row. */
+const PHOTO_RUN = 15 * MINUTE;
+
+export function timelineOf({ rides, meals, notes, photos }: Visit): TimelineItem[] {
+  const onMeals = new Set(meals.map(meal => meal.photoId));
+  const items: TimelineItem[] = [
+    ...rides.map(ride => ({ kind: 'ride' as const, id: ride.id, at: ride.at, ride })),
+    ...meals.map(meal => {
+      const photo = photos.find(({ id }) => id === meal.photoId) ?? null;
+      return { kind: 'meal' as const, id: meal.id, at: meal.at, meal, photo };
+    }),
+    ...notes.map(note => ({ kind: 'note' as const, id: note.id, at: note.at, note })),
+    ...photos
+      .filter(({ id }) => !onMeals.has(id))
+      .map(photo => ({
+        kind: 'photos' as const,
+        id: photo.id,
+        at: photo.takenAt,
+        photos: [photo],
+      })),
+  ].sort((a, b) => compareText(a.at, b.at));
+
+  const timeline: TimelineItem[] = [];
+  for (const item of items) {
+    const last = timeline.at(-1);
+    if (
+      item.kind === 'photos' &&
+      last?.kind === 'photos' &&
+      Date.parse(item.at) - Date.parse(last.at) <= PHOTO_RUN
+    ) {
+      last.photos.push(...item.photos);
+    } else {
+      timeline.push(item);
+    }
+  }
+  return timeline;
+}
+
+export function rideCountOf(visit: Visit): number {
+  return sumBy(visit.rides, ride => ride.count);
+}
+
+/** A record is one wait, whatever its count. Null when no wait was recorded. */
+export function minutesWaited(visit: Visit): number | null {
+  const waits = visit.rides.flatMap(ride => ride.waitMin ?? []);
+  return waits.length === 0 ? null : sumBy(waits, minutes => minutes);
+}
+
+/** Null without a recorded exit. */
+export function minutesInPark({ entryAt, exitAt }: Visit): number | null {
+  return exitAt === null ? null : Math.floor((Date.parse(exitAt) - Date.parse(entryAt)) / MINUTE);
+}
+
+/** Each attraction's count in this visit, in the order in which they were first logged. */
+export function countsByAttraction(visit: Visit): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { attractionId, count } of visit.rides) {
+    counts.set(attractionId, (counts.get(attractionId) ?? 0) + count);
+  }
+  return counts;
+}
+
+/** The ids of this visit's records that are the first ever of their attraction. */
+export function firstRidesOf(visit: Visit, riddenEarlier: Iterable<string>): Set<string> {
+  const seen = new Set(riddenEarlier);
+  const firsts = new Set<string>();
+  for (const ride of [...visit.rides].sort((a, b) => compareText(a.at, b.at))) {
+    if (!seen.has(ride.attractionId)) {
+      seen.add(ride.attractionId);
+      firsts.add(ride.id);
+    }
+  }
+  return firsts;
+}
