@@ -1,0 +1,16 @@
+import { Mutex } from 'es-toolkit';
+
+export type Serial = <T>(task: () => Promise<T>) => Promise<T>;
+
+/** Runs tasks one at a time, in the order given. One that fails does not stop the next. */
+export function createSerial(): Serial {
+  const mutex = new Mutex();
+  return async task => {
+    await mutex.acquire();
+    try {
+      return await task();
+    } finally {
+      mutex.release();
+    }
+  };
+}
