@@ -88,7 +88,7 @@ model Photo {
 
   @@index([accountId])
   @@index([lot])
-  @@index([eligibleAt])
+  @@index([eligibleAt, lot])
 }
 
 model Report {

@@ -18,7 +18,7 @@ export const LIMITS = {
   photosPerAccountPerDay: 30,
   reportsPerAccountPerDay: 30,
   idsPerWithdrawal: 100,
-  dailyPhotos: 12,
+  dailyPhotos: 20,
 
   // A client is one IPv4 address or IPv6 network. A park's Wi-Fi puts many people behind one.
   codesPerClientPerHour: 60,

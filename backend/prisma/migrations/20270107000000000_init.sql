@@ -101,7 +101,7 @@ CREATE INDEX "Photo_accountId_idx" ON "Photo"("accountId");
 
 CREATE INDEX "Photo_lot_idx" ON "Photo"("lot");
 
-CREATE INDEX "Photo_eligibleAt_idx" ON "Photo"("eligibleAt");
+CREATE INDEX "Photo_eligibleAt_lot_idx" ON "Photo"("eligibleAt", "lot");
 
 CREATE INDEX "Report_accountId_idx" ON "Report"("accountId");
 

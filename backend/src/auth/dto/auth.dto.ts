@@ -1,0 +1,12 @@
+import {
+  codeRequestSchema,
+  codeSentSchema,
+  loginRequestSchema,
+  sessionSchema,
+} from '@hanken/contract';
+import { createZodDto } from 'nestjs-zod';
+
+export class CodeRequestDto extends createZodDto(codeRequestSchema) {}
+export class CodeSentDto extends createZodDto(codeSentSchema) {}
+export class LoginRequestDto extends createZodDto(loginRequestSchema) {}
+export class SessionDto extends createZodDto(sessionSchema) {}
