@@ -1,8 +1,8 @@
-import { chunk, groupBy, isEqual, union } from 'es-toolkit';
+import { chunk, isEqual, union } from 'es-toolkit';
 import { z } from 'zod';
-import { memoByIdentity } from '../domain/memo';
 import {
   EMPTY_LEDGER,
+  entriesByYear,
   newestFirst,
   type Ledger,
   type ParkTally,
@@ -37,14 +37,10 @@ const headSchema = z.object({
   parkIds: z.array(z.string()),
 });
 
-const byYear = memoByIdentity((entries: Ledger['entries']): Record<string, VisitEntry[]> =>
-  groupBy(entries, entry => entry.date.slice(0, 4)),
-);
-
 function headOf({ closed, activeId }: Summary): z.infer<typeof headSchema> {
   return {
     activeId,
-    years: Object.keys(byYear(closed.entries)),
+    years: Object.keys(entriesByYear(closed.entries)),
     parkIds: Object.keys(closed.parks),
   };
 }
@@ -81,7 +77,10 @@ export function summaryWrites(before: Summary, after: Summary): Record<string, u
   if (before.closed === after.closed && before.activeId === after.activeId) {
     return writes;
   }
-  const [oldYears, years] = [byYear(before.closed.entries), byYear(after.closed.entries)];
+  const [oldYears, years] = [
+    entriesByYear(before.closed.entries),
+    entriesByYear(after.closed.entries),
+  ];
   for (const year of union(Object.keys(oldYears), Object.keys(years))) {
     if (!isEqual(oldYears[year], years[year])) {
       writes[yearKey(year)] = years[year] ?? null;

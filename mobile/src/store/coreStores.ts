@@ -49,8 +49,9 @@ export function createCore(device: Device, config: Config): Feature<CoreStores> 
   const settings = createSettingsStore(persistence);
   const catalog = createCatalogStore(persistence, device.locale);
   const credits = createRecordStore(persistence, 'credits', creditsSchema, {});
-  const mealDraft = createMealDraftStore(persistence);
   const log = createLogStore(persistence, device.documents);
+  const photoFiles = createPhotoFiles(device);
+  const mealDraft = createMealDraftStore(persistence, log, photoFiles);
 
   return {
     stores: {
@@ -64,7 +65,7 @@ export function createCore(device: Device, config: Config): Feature<CoreStores> 
       log,
       visits: createVisitActions(log, catalog),
       timeline: createTimelineActions(log),
-      photoFiles: createPhotoFiles(device),
+      photoFiles,
     },
 
     async open() {

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+import { memoByIdentity } from '../memo';
 import { compareText } from '../text';
 import type { Visit, VisitChange } from '../visits/visit';
 
@@ -114,3 +116,9 @@ export function ledgerOf(visits: readonly Visit[]): Ledger {
     visits.map(after => ({ before: null, after })),
   );
 }
+
+/** The oldest year first. */
+export const entriesByYear = memoByIdentity(
+  (entries: Ledger['entries']): Record<string, VisitEntry[]> =>
+    groupBy(entries, entry => entry.date.slice(0, 4)),
+);

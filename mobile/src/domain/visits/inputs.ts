@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { numberField, optionalNumberField, textField } from '../fields';
-import { LIMITS, photoSchema } from './visit';
+import { isFutureTime } from './times';
+import { LIMITS, photoSchema, type Visit } from './visit';
 
 /** `HH:mm` on the park's clock, or null to leave the time to the record's default. */
 const time = z.iso.time({ precision: -1 }).nullable();
@@ -47,3 +48,15 @@ export const companionsInputSchema = z
   .transform(({ companions, typed }) => ({
     companions: [...new Set([...companions, typed])].filter(Boolean),
   }));
+
+/** Adds the rule that a record's time is not in the future, which depends on its visit. */
+export function within<Schema extends z.ZodType<{ time: string | null }>>(
+  visit: Visit,
+  clock: () => number,
+  schema: Schema,
+): Schema {
+  return schema.refine(input => !isFutureTime(visit, input.time, clock()), {
+    path: ['time'],
+    error: 'rules.future',
+  });
+}

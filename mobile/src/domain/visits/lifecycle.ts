@@ -25,6 +25,10 @@ export function openVisit(id: string, park: { id: string; timeZone: string }, no
   };
 }
 
+export function isBlank({ rides, meals, photos, notes, companions, note }: Visit): boolean {
+  return [rides, meals, photos, notes, companions, note].every(part => part.length === 0);
+}
+
 /** Whether the park's clock has reached 04:00 on the day after the visit's date. */
 export function isDayOver(visit: Visit, now: number): boolean {
   return wallTimeOf(now, visit.timeZone) >= `${addDays(visit.date, 1)}T${DAY_ENDS}`;

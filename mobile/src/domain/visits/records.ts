@@ -1,7 +1,7 @@
 import { Refusal } from '../refusal';
 import { MINUTE, toInstant, type Instant } from '../time';
 import type { MealInput, NoteInput, PhotoFile, RideInput } from './inputs';
-import { checkRecordTime, defaultRecordTime, timeInVisit } from './times';
+import { defaultRecordTime, isFutureTime, timeInVisit } from './times';
 import { LIMITS, type MealLog, type NoteEntry, type RideLog, type Visit } from './visit';
 
 export interface RecordsByKind {
@@ -37,9 +37,8 @@ function place(
   time: string | null,
   now: number,
 ): { id: string; visitId: string; at: Instant } {
-  const fault = checkRecordTime(visit, time, now);
-  if (fault) {
-    throw new Refusal(fault);
+  if (isFutureTime(visit, time, now)) {
+    throw new Refusal('rules.future');
   }
   const at =
     time === null

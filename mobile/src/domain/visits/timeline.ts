@@ -71,16 +71,3 @@ export function countsByAttraction(visit: Visit): Map<string, number> {
   }
   return counts;
 }
-
-/** The ids of this visit's records that are the first ever of their attraction. */
-export function firstRidesOf(visit: Visit, riddenEarlier: Iterable<string>): Set<string> {
-  const seen = new Set(riddenEarlier);
-  const firsts = new Set<string>();
-  for (const ride of [...visit.rides].sort((a, b) => compareText(a.at, b.at))) {
-    if (!seen.has(ride.attractionId)) {
-      seen.add(ride.attractionId);
-      firsts.add(ride.id);
-    }
-  }
-  return firsts;
-}

@@ -13,8 +13,7 @@ import {
   type Instant,
   type WallTime,
 } from '../time';
-import type { Visit } from './visit';
-import { LIMITS } from './visit';
+import { LIMITS, type Visit } from './visit';
 
 export interface TimesInput {
   entry: WallTime;
@@ -60,6 +59,12 @@ export function checkTimes(visit: Visit, input: TimesInput, now: number): TimesF
 export function withEntry({ entry, exit }: TimesInput, next: WallTime): TimesInput {
   const days = daysBetween(datePart(entry), datePart(next));
   return { entry: next, exit: exit && `${addDays(datePart(exit), days)}T${timePart(exit)}` };
+}
+
+/** Where the exit's picker starts: now on the day itself, and afterwards a usual closing time. */
+export function suggestedExit(entry: WallTime, zone: string, now: number): WallTime {
+  const clock = wallTimeOf(now, zone);
+  return datePart(clock) === datePart(entry) ? clock : `${datePart(entry)}T18:00`;
 }
 
 function moveRecords(visit: Visit, days: number): Partial<Visit> {
@@ -112,7 +117,6 @@ export function timeInVisit(visit: Visit, time: string): Instant {
   return instantOf(`${date}T${time}`, visit.timeZone);
 }
 
-/** The key of a message when a record can't have that time. */
-export function checkRecordTime(visit: Visit, time: string | null, now: number): string | null {
-  return time !== null && timeInVisit(visit, time) > toInstant(now) ? 'rules.future' : null;
+export function isFutureTime(visit: Visit, time: string | null, now: number): boolean {
+  return time !== null && timeInVisit(visit, time) > toInstant(now);
 }

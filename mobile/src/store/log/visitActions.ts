@@ -5,6 +5,7 @@ import {
   canResume,
   checkOut,
   closedItselfToday,
+  isBlank,
   openVisit,
   resume,
 } from '../../domain/visits/lifecycle';
@@ -21,6 +22,8 @@ export type VisitDetails = Partial<Pick<Visit, 'weather' | 'companions' | 'note'
 export interface VisitActions {
   /** Gives the visit's id. Refused while another is active, unless that is the one in `leaving`. */
   checkIn(parkId: string, options?: { leaving?: string; companions?: string[] }): Promise<string>;
+  /** Refused once the visit holds anything, since only `remove` may delete memories. */
+  undoCheckIn(visitId: string): Promise<void>;
   checkOut(visitId: string): Promise<void>;
   undoCheckOut(visitId: string): Promise<void>;
   /** Starts a new visit with the park and companions of one that closed itself today. */
@@ -58,6 +61,14 @@ export function createVisitActions(log: LogStore, catalog: CatalogStore): VisitA
 
   return {
     checkIn,
+
+    undoCheckIn: visitId =>
+      log.editVisit(visitId, visit => {
+        if (!isBlank(visit)) {
+          throw new Refusal('rules.notBlank');
+        }
+        return null;
+      }),
 
     checkOut: visitId =>
       log.editVisit(visitId, (visit, now) =>
