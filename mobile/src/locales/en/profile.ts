@@ -1,0 +1,8 @@
+export const profile = {
+  profile: {
+    toNextLevel: '{{xp, number}} XP to level {{level}}',
+    settings: 'Settings',
+    language: 'Language',
+    languages: { system: 'Same as the phone', ja: '日本語', en: 'English' },
+  },
+};

@@ -1,0 +1,11 @@
+import type { profile as english } from '../en/profile';
+import type { Translation } from '../translation';
+
+export const profile: Translation<typeof english> = {
+  profile: {
+    toNextLevel: 'レベル{{level}}まであと{{xp, number}} XP',
+    settings: '設定',
+    language: '言語',
+    languages: { system: '端末の設定に合わせる', ja: '日本語', en: 'English' },
+  },
+};
