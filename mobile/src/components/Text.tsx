@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { fontFor } from '../theme/fonts';
+import type { ColorName } from '../theme/palette';
+import { typeScale, type TextVariant } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+/** Text that is already this large grows less with the phone's text size. */
+const LARGE = 22;
+
+export default function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { bold, ...metrics } = typeScale[variant];
+  const look = { color: usePalette()[color], fontFamily: fontFor(String(props.children), bold) };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={metrics.fontSize >= LARGE ? 1.2 : 2}
+      {...props}
+      style={[
+        metrics,
+        look,
+        variant === 'section' && styles.capitals,
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  capitals: { textTransform: 'uppercase' },
+  centered: { textAlign: 'center' },
+});
