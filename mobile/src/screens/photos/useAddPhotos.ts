@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { confirm, confirmDiscard } from '../../components/feedback/confirm';
+import { describeError } from '../../components/feedback/reportError';
+import { showToast } from '../../components/feedback/toast';
+import type { PhotoFile } from '../../domain/visits/inputs';
+import { useStores } from '../../hooks/useStores';
+import { usePickPhotos } from './usePickPhotos';
+
+const PHOTOS_AT_ONCE = 20;
+
+export function useAddPhotos(visitId: string): () => Promise<void> {
+  const { t } = useTranslation();
+  const { timeline, photoFiles } = useStores();
+  const pickPhotos = usePickPhotos();
+
+  /** A picture from the camera exists nowhere else, so it is given up only when the user says so. */
+  async function save(files: PhotoFile[]): Promise<void> {
+    try {
+      await timeline.addPhotos(visitId, files);
+      showToast({ message: t('photos.added', { count: files.length }) });
+    } catch (error) {
+      const question = {
+        title: t('photos.notSaved'),
+        message: describeError(error),
+        confirmLabel: t('common.retry'),
+      };
+      const givesUp = !(await confirm(question)) && (await confirmDiscard());
+      await (givesUp ? photoFiles.discard(files) : save(files));
+    }
+  }
+
+  return async () => {
+    const files = await pickPhotos(PHOTOS_AT_ONCE);
+    if (files.length > 0) {
+      await save(files);
+    }
+  };
+}

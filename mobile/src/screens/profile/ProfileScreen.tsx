@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Section from '../../components/layout/Section';
+import TabScreen from '../../components/layout/TabScreen';
+import Text from '../../components/Text';
+import LanguageRow from './LanguageRow';
+import LevelCard from './LevelCard';
+
+export default function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('tabs.Profile')}>
+      <LevelCard />
+      <Section title={t('profile.settings')}>
+        <LanguageRow />
+      </Section>
+      <Text variant="detail" color="secondary" centered>
+        {t('common.unofficial')}
+      </Text>
+    </TabScreen>
+  );
+}

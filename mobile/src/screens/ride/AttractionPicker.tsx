@@ -1,0 +1,107 @@
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { present } from '../../components/feedback/overlays';
+import SearchField from '../../components/forms/SearchField';
+import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
+import { inPickerOrder } from '../../domain/places/pickerOrder';
+import { createMatcher } from '../../domain/search/matcher';
+import { useLedger, usePlaces } from '../../hooks/useLog';
+import { space } from '../../theme/tokens';
+import AddAttractionSheet from './AddAttractionSheet';
+import AttractionChoice, { type AttractionShortcuts } from './AttractionChoice';
+
+interface AttractionPickerProps extends AttractionShortcuts {
+  parkId: string;
+  chosenId: string;
+  onChoose: (attractionId: string) => void;
+  /** The chosen attraction's fields. They head the list, where the keyboard can't cover them. */
+  children: ReactNode;
+}
+
+export default function AttractionPicker({
+  parkId,
+  chosenId,
+  onChoose,
+  children,
+  ...shortcuts
+}: AttractionPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const attractions = usePlaces().attractionsOf(parkId);
+  // As they were on opening, so that the list holds still while the form slides away.
+  const [counts] = useState(useLedger().parks[parkId]?.attractions ?? {});
+  const [typed, setTyped] = useState('');
+  const list = useRef<FlatList>(null);
+  const query = typed.trim();
+
+  const ordered = useMemo(() => inPickerOrder(attractions, counts), [attractions, counts]);
+  const matcher = useMemo(() => createMatcher(ordered), [ordered]);
+  const matches = query
+    ? matcher
+        .search(query)
+        .map(match => match.item)
+        .sort((a, b) => Number(a.closed) - Number(b.closed))
+    : ordered;
+
+  function handleChoose(attractionId: string): void {
+    Keyboard.dismiss();
+    onChoose(attractionId);
+    setTyped('');
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  async function handleAdd(): Promise<void> {
+    const id = await present<string>(close => (
+      <AddAttractionSheet parkId={parkId} name={query} onClose={close} />
+    ));
+    if (id) {
+      handleChoose(id);
+    }
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('rideForm.search')}
+        value={typed}
+        onChangeText={setTyped}
+        style={styles.search}
+      />
+      <FlatList
+        ref={list}
+        data={query ? matches : matches.filter(({ id }) => id !== chosenId)}
+        renderItem={({ item }) => (
+          <AttractionChoice
+            attraction={item}
+            count={counts[item.id] ?? 0}
+            onChoose={handleChoose}
+            {...shortcuts}
+          />
+        )}
+        keyboardShouldPersistTaps="handled"
+        removeClippedSubviews={false}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={children && !query ? <>{children}</> : null}
+        ListEmptyComponent={
+          matches.length === 0 ? (
+            <Text color="secondary">{t(query ? 'rideForm.noMatch' : 'rideForm.noneListed')}</Text>
+          ) : null
+        }
+        ListFooterComponent={
+          <ListRow
+            icon="plus"
+            title={query ? t('parkPicker.addNamed', { name: query }) : t('rideForm.add')}
+            subtitle={t('parkPicker.addHint')}
+            onPress={handleAdd}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.gutter, marginVertical: space.sm },
+  list: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+});

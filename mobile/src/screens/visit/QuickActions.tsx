@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { showUndo } from '../../components/feedback/toast';
+import type { IconName } from '../../components/Icon';
+import IconDisc from '../../components/IconDisc';
+import { RECORD_ICONS } from '../../components/icons';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import type { Visit } from '../../domain/visits/visit';
+import { useStores } from '../../hooks/useStores';
+import { useAddPhotos } from '../photos/useAddPhotos';
+
+interface QuickActionsProps {
+  visit: Visit;
+}
+
+interface Action {
+  label: string;
+  icon: IconName;
+  onPress: () => unknown;
+}
+
+export default function QuickActions({ visit }: QuickActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { visits } = useStores();
+  const visitId = visit.id;
+  const addPhotos = useAddPhotos(visitId);
+
+  async function handleCheckOut(): Promise<void> {
+    await visits.checkOut(visitId);
+    navigation.navigate('VisitDetail', { visitId });
+    showUndo(t('visit.checkedOut'), () => visits.undoCheckOut(visitId));
+  }
+
+  const actions: Action[] = [
+    {
+      label: t('visit.ride'),
+      icon: RECORD_ICONS.ride,
+      onPress: () => navigation.navigate('RideForm', { visitId }),
+    },
+    {
+      label: t('visit.meal'),
+      icon: RECORD_ICONS.meal,
+      onPress: () => navigation.navigate('MealForm', { visitId }),
+    },
+    { label: t('visit.photo'), icon: RECORD_ICONS.photos, onPress: addPhotos },
+    {
+      label: t('visit.note'),
+      icon: RECORD_ICONS.note,
+      onPress: () => navigation.navigate('NoteForm', { visitId }),
+    },
+  ];
+  if (visit.status === 'active') {
+    actions.push({ label: t('visit.checkOut'), icon: 'exit-run', onPress: handleCheckOut });
+  }
+
+  return (
+    <View style={styles.row}>
+      {actions.map(({ label, icon, onPress }, index) => (
+        <Touchable key={icon} aria-label={label} onPress={onPress} style={styles.action}>
+          <IconDisc icon={icon} kind={index === 0 ? 'primary' : 'soft'} size={48} />
+          <Text variant="caption" centered maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  action: { flex: 1, alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,90 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmptyState from '../../components/EmptyState';
+import { confirm } from '../../components/feedback/confirm';
+import { showToast } from '../../components/feedback/toast';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/layout/Screen';
+import TopBar from '../../components/layout/TopBar';
+import Surface from '../../components/Surface';
+import { timelineOf } from '../../domain/visits/timeline';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useStores } from '../../hooks/useStores';
+import { surfaces } from '../../theme/palette';
+import { space } from '../../theme/tokens';
+import QueueTimer from '../ride/QueueTimer';
+import QuickActions from './QuickActions';
+import TimelineRow from './TimelineRow';
+import { useFirstRides } from './useFirstRides';
+import VisitHeader from './VisitHeader';
+import { withVisit, type VisitScreenProps } from './withVisit';
+
+function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const { visits } = useStores();
+  const items = useMemo(() => timelineOf(visit), [visit]);
+  const firstRides = useFirstRides(visit);
+
+  async function handleDelete(): Promise<void> {
+    const question = { title: t('visit.deleteTitle'), message: t('visit.deleteMessage') };
+    if (await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true })) {
+      await visits.remove(visit.id);
+      goBack();
+      showToast({ message: t('visit.deleted') });
+    }
+  }
+
+  return (
+    <Screen>
+      <TopBar>
+        <IconButton icon="trash-can-outline" label={t('visit.delete')} onPress={handleDelete} />
+      </TopBar>
+      <Surface tone="light" style={styles.fill}>
+        <FlatList
+          data={items}
+          bounces={false}
+          contentContainerStyle={styles.list}
+          renderItem={({ item, index }) => (
+            <TimelineRow
+              visit={visit}
+              item={item}
+              isFirstRide={firstRides.has(item.id)}
+              isLast={index === items.length - 1}
+            />
+          )}
+          ListHeaderComponent={<VisitHeader visit={visit} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="timeline-clock-outline"
+              title={t('visit.emptyTitle')}
+              hint={t('visit.emptyHint')}
+            />
+          }
+        />
+        <View style={[styles.actions, { marginBottom: insets.bottom }]}>
+          {visit.queue && <QueueTimer visit={visit} queue={visit.queue} />}
+          <QuickActions visit={visit} />
+        </View>
+      </Surface>
+    </Screen>
+  );
+}
+
+export default withVisit(VisitDetailScreen);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Leaves room to scroll the last row out from under a toast.
+  list: { paddingBottom: 56 },
+  actions: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: surfaces.light.card,
+  },
+});
