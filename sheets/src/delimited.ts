@@ -5,6 +5,8 @@ import { SheetError, toRows, type Row } from './sheet';
 // Left to try all that it knows, the library takes half-width katakana in Shift_JIS for EUC-JP.
 const ENCODINGS: Encoding.Encoding[] = ['UTF16', 'UTF8', 'SJIS'];
 const SEPARATORS = [',', '\t', ';', '|'];
+/** A first line that Excel obeys and hides. */
+const SEPARATOR_HINT = /^\ufeff?sep=([,\t;|])\n/i;
 const SAMPLE_CHARS = 65_536;
 const SAMPLE_ROWS = 50;
 
@@ -15,8 +17,9 @@ export function readDelimited(bytes: Uint8Array): Row[] {
   }
   // Papa Parse expects one kind of line ending, and a file that was added to by hand has several.
   const text = decode(bytes).replace(/\r\n?/g, '\n');
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter: findSeparator(text.slice(0, SAMPLE_CHARS)),
+  const [hint = '', hinted] = SEPARATOR_HINT.exec(text) ?? [];
+  const { data, errors } = Papa.parse<string[]>(text.slice(hint.length), {
+    delimiter: hinted ?? findSeparator(text.slice(0, SAMPLE_CHARS)),
     newline: '\n',
   });
   // A broken quote swallows the rows after it, so carrying on would lose them unnoticed.
