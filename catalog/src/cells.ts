@@ -3,10 +3,17 @@ import { z } from 'zod';
 const YES = ['true', 'yes', 'y', '1', 'はい'];
 const NO = ['false', 'no', 'n', '0', 'いいえ'];
 
-export const text = z
+/** Saving as Shift_JIS turns each letter that it lacks into a question mark: Gl?ck. */
+const LOST_CHARACTERS = /\ufffd|\?\?|[a-z]\?[a-z]/i;
+
+const intact = z
   .string()
-  .min(1, { error: 'is empty', abort: true })
-  .refine(value => !/\ufffd|\?\?/.test(value), 'has lost characters; save the file as "CSV UTF-8"');
+  .refine(
+    value => !LOST_CHARACTERS.test(value),
+    'has lost characters; save the file as "CSV UTF-8"',
+  );
+
+export const text = intact.min(1, { error: 'is empty', abort: true });
 
 export const hiragana = text.regex(/^[ぁ-ゖー]+$/, 'must be in hiragana, with no spaces');
 
@@ -27,6 +34,8 @@ export const list = z.string().transform(value =>
     .map(part => part.trim())
     .filter(part => part !== ''),
 );
+
+export const names = intact.pipe(list);
 
 /**
  * No figure has three decimals, so `1,244` is a whole number and `45,7` a fraction. `1.244` is

@@ -7,7 +7,7 @@ import {
 } from '@hanken/contract';
 import moment from 'moment-timezone';
 import { z } from 'zod';
-import { figure, flag, hiragana, list, optional, text, year } from './cells';
+import { figure, flag, hiragana, list, names, optional, text, year } from './cells';
 
 const TAGS = ['amusement', 'theme', 'kids', 'zoo', 'garden', 'indoor', 'water', 'history'];
 const COORD_BASES = ['sourced', 'locality', 'recalled'] as const;
@@ -58,7 +58,7 @@ export const parkColumns = z
     name_en: text,
     name_ja: text,
     reading: hiragana,
-    aliases: list,
+    aliases: names,
     country: text.toUpperCase(),
     region: text,
     lat: degrees(90),
@@ -103,7 +103,7 @@ export const attractionColumns = z
     name_en: text,
     name_ja: optional(text),
     reading: optional(hiragana),
-    aliases: list,
+    aliases: names,
     genre: oneOf(GENRES),
     speed_kmh: optional(figure(300)),
     height_m: optional(figure(300)),
