@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit';
 import { createMatcherBy, type Matcher, type Named } from './matcher';
 
 export interface SearchablePark extends Named {
@@ -25,18 +24,30 @@ export function createCatalogSearch<P extends SearchablePark, A extends Searchab
   parks: readonly P[],
   attractions: readonly A[],
 ): Matcher<CatalogHit<P, A>> {
-  const matcher = once(() => {
-    const hits = inTieOrder(parks, attractions);
-    const parkIndex = new Map<P, number>();
-    hits.forEach((hit, index) => hit.kind === 'park' && parkIndex.set(hit.park, index));
-    return createMatcherBy(hits, hit => (hit.kind === 'park' ? hit.park : hit.attraction), {
-      parentOf: index => parkIndex.get(hits[index].park),
-    });
-  });
+  let matcher: Matcher<CatalogHit<P, A>> | undefined;
+  const load = (): Matcher<CatalogHit<P, A>> =>
+    (matcher ??= matchHits(inTieOrder(parks, attractions)));
   return {
-    search: (query, options) => (query.trim() ? matcher().search(query, options) : []),
-    prepare: () => matcher().prepare(),
+    search: (query, options) => (query.trim() ? load().search(query, options) : []),
+    prepare() {
+      if (matcher) {
+        return matcher.prepare();
+      }
+      // Putting the catalog in order is a step's worth of work by itself.
+      load();
+      return false;
+    },
   };
+}
+
+function matchHits<P extends Named, A extends Named>(
+  hits: CatalogHit<P, A>[],
+): Matcher<CatalogHit<P, A>> {
+  const parkIndex = new Map<P, number>();
+  hits.forEach((hit, index) => hit.kind === 'park' && parkIndex.set(hit.park, index));
+  return createMatcherBy(hits, hit => (hit.kind === 'park' ? hit.park : hit.attraction), {
+    parentOf: index => parkIndex.get(hits[index].park),
+  });
 }
 
 function inTieOrder<P extends SearchablePark, A extends SearchableAttraction>(

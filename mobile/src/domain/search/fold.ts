@@ -20,25 +20,29 @@ const GAP = 7;
 /** Dropped from inside a word. */
 const SILENT = 8;
 
-const FIRST_VOWEL = 'あ'.charCodeAt(0);
-const LAST_VOWEL = 'お'.charCodeAt(0);
+const CONTROLS = /[^ -\uffff]/g;
 /** Few enough to pass as arguments on any engine. */
 const CODES_PER_CALL = 8192;
 
 // Each character is worked out once, when first met. After that it costs two look-ups.
-const kinds = new Uint8Array(0x10000);
-const folds = new Uint16Array(0x10000);
+const learnt = { kinds: new Uint8Array(0x10000), folds: new Uint16Array(0x10000) };
 
 /**
  * What is left of a text once spelling is ignored: case, width, kana type and size, accents,
  * spaces, punctuation and long vowels. `フジキュー` and `ふじきゅう` both give `ふじきゆ`.
  */
 export function foldText(text: string): string {
-  return foldNames(withoutDividers(text)).text;
+  return foldNames(text.replace(CONTROLS, ' ')).text;
 }
 
-export function withoutDividers(text: string): string {
-  return text.replace(/[^ -\uffff]/g, ' ');
+/** A query in one case and width, still with the spaces and long vowels that romaji needs. */
+export function tidyQuery(query: string): string {
+  return toOneWidth(query.replace(CONTROLS, ' ')).toLowerCase().trim();
+}
+
+function toOneWidth(text: string): string {
+  // NFKC would spell the trade mark sign out as letters.
+  return text.replaceAll('™', '').normalize('NFKC');
 }
 
 /**
@@ -46,9 +50,11 @@ export function withoutDividers(text: string): string {
  * `normalize` is a call into Java, so a chain of replacements for each name would stall the screen.
  */
 export function foldNames(names: string): Folded {
-  // NFKC would spell the trade mark sign out as letters.
-  const source = names.replaceAll('™', '').normalize('NFKC');
+  const source = toOneWidth(names);
   const { length } = source;
+  const { kinds, folds } = learnt;
+  const firstVowel = 'あ'.charCodeAt(0);
+  const lastVowel = 'お'.charCodeAt(0);
   const codes = new Uint16Array(length);
   const wordStarts = new Uint8Array(length + 1);
   let size = 0;
@@ -64,7 +70,7 @@ export function foldNames(names: string): Folded {
       lastKind = kind;
     }
     const code = folds[raw];
-    if (code >= FIRST_VOWEL && code <= LAST_VOWEL && size > 0) {
+    if (code >= firstVowel && code <= lastVowel && size > 0) {
       if (source[at - 1] === 'ヴ' || source[at - 1] === 'ゔ') {
         codes[size - 1] = withB(code);
         continue;
@@ -81,6 +87,7 @@ export function foldNames(names: string): Folded {
 }
 
 function learn(code: number): number {
+  const { kinds, folds } = learnt;
   const char = String.fromCharCode(code);
   const kind = code <= LAST_DIVIDER ? DIVIDER : kindOf(char);
   kinds[code] = kind;

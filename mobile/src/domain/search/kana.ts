@@ -1,4 +1,5 @@
 const VOWELS = 'あいうえお';
+export const B_ROW = 'ばびぶべぼ';
 const COLUMNS = [
   'あかがさざただなはばぱまやらわ',
   'いきぎしじちにひびぴみり',
@@ -42,7 +43,7 @@ export function lengthens(before: number, vowel: number): boolean {
 
 /** ヴァ is also written バ: the code of the b-row kana with this vowel. */
 export function withB(vowel: number): number {
-  return 'ばびぶべぼ'.charCodeAt(VOWELS.indexOf(String.fromCharCode(vowel)));
+  return B_ROW.charCodeAt(VOWELS.indexOf(String.fromCharCode(vowel)));
 }
 
 /** What the ゛゜ key of a flick keyboard can still turn a kana into: は gives ばぱ. */

@@ -1,4 +1,4 @@
-import { withoutDividers } from './fold';
+import { tidyQuery } from './fold';
 import { buildKeys, type Keys, type Named } from './keys';
 import { toNeedles } from './needles';
 import { qualityOf, RANK, type Quality, type Ranks } from './ranks';
@@ -88,7 +88,7 @@ export function createMatcherBy<T>(
   }
 
   function search(query: string, options: SearchOptions<T> = {}): Match<T>[] {
-    const typed = withoutDividers(query).replaceAll('™', '').normalize('NFKC').toLowerCase().trim();
+    const typed = tidyQuery(query);
     if (typed === '' || typed.length > MAX_QUERY_LENGTH) {
       return [];
     }

@@ -1,6 +1,7 @@
+import { uniqBy } from 'es-toolkit';
 import { toKana } from 'wanakana';
 import { foldText } from './fold';
-import { voicedForms } from './kana';
+import { B_ROW, voicedForms } from './kana';
 
 /** One way to read what was typed. */
 export interface Needle {
@@ -13,7 +14,7 @@ export interface Needle {
 }
 
 const ARTICLE = /^(the\s+|[ザざ][・\s]+)(?=\S)/;
-const UNFINISHED_SYLLABLE = /[b-df-hj-np-tv-z]{1,3}$/;
+const UNFINISHED_SYLLABLE = /(ny?|[b-df-hj-mp-tv-z]{1,3})$/;
 
 /**
  * The ways to read a lower-case, NFKC text. The query is turned into kana, never the catalog into
@@ -28,12 +29,14 @@ export function toNeedles(typed: string): Needle[] {
   if (/[a-z]/.test(text)) {
     needles.push(...keyboardSpellings(typed).flatMap(readRomaji));
   } else if (text.length > 1) {
-    const pending = voicedForms(text.slice(-1));
+    const pending = /[ヴゔ]$/.test(typed) ? B_ROW : voicedForms(text.slice(-1));
     if (pending) {
       needles.push({ text: text.slice(0, -1), pending, inferred: true });
     }
   }
-  return needles.filter(needle => needle.text !== '');
+  return uniqBy(needles, needle => `${needle.text} ${needle.pending}`).filter(
+    needle => needle.text,
+  );
 }
 
 /** Respells romaji as a Japanese keyboard takes it. `ti` is チ in kunrei but ティ in Hepburn. */
@@ -42,7 +45,7 @@ function keyboardSpellings(typed: string): string[] {
     .replace(/[à-ū]/g, foldText)
     .replace(/’/g, "'")
     .replace(/m(?=[bpm])/g, 'n')
-    .replace(/tch/g, 'cch')
+    .replace(/tc/g, 'cc')
     .replace(/oh(?=[^aiueoy])/g, 'o')
     .replace(/l/g, 'r');
   const hepburn = kunrei
@@ -54,22 +57,21 @@ function keyboardSpellings(typed: string): string[] {
 }
 
 function readRomaji(romaji: string): Needle[] {
-  const text = foldText(toKana(romaji).replace(/んん/g, 'ん'));
-  if (!/[a-z]/.test(text)) {
-    // A last n is ん, or the start of な.
-    return /[^n]n$/.test(romaji)
-      ? [
-          { text, inferred: true },
-          { text: text.slice(0, -1), pending: 'なにぬねの', inferred: true },
-        ]
-      : [{ text, inferred: true }];
+  const whole: Needle = { text: soundOf(romaji), inferred: true };
+  const [consonants] = UNFINISHED_SYLLABLE.exec(romaji) ?? [];
+  const stem = consonants && soundOf(romaji.slice(0, -consonants.length));
+  if (!stem) {
+    return [whole];
   }
-  const stem = text.replace(UNFINISHED_SYLLABLE, '');
-  if (stem === '' || /[a-z]/.test(stem)) {
-    return [];
-  }
-  const consonants = text.slice(stem.length);
-  const endings = [...'aiueo', `${consonants}a`, 'hi'];
-  const pending = endings.map(ending => foldText(toKana(consonants + ending))[0]).join('');
-  return [{ text: stem, pending, inferred: true }];
+  // A consonant may also be doubled into a small っ.
+  const endings = [...'aiueo', 'hi', `${consonants}a`];
+  const pending = endings.map(ending => soundOf(consonants + ending).charAt(0)).join('');
+  // Both can hold: a last n is ん, or the start of な.
+  return pending ? [whole, { text: stem, pending, inferred: true }] : [whole];
+}
+
+/** Folded kana, or nothing if the letters are not romaji. */
+function soundOf(romaji: string): string {
+  const kana = foldText(toKana(romaji).replace(/んん/g, 'ん'));
+  return /[a-z]/.test(kana) ? '' : kana;
 }

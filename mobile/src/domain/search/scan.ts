@@ -20,17 +20,24 @@ export function scan(keys: Keys, needle: Needle, ranks: Ranks): void {
       keepBest(ranks, first + owners[at], rank + penalty);
     }
   }
+  for (let vowels = 1; vowels < sought.length && isVowel(sought[vowels - 1]); vowels++) {
+    scanAfterVowels(keys, needle, vowels, ranks);
+  }
+}
 
-  // In カリフォルニア・アドベンチャー the second word's ア was folded away as a long vowel.
-  if (sought.length > 2 && isVowel(sought[0])) {
-    const rest = sought.slice(1);
-    for (let at = text.indexOf(rest); at >= 0; at = text.indexOf(rest, at + 1)) {
-      if (
-        lengthens(text.charCodeAt(at - 1), sought.charCodeAt(0)) &&
-        (!pending || canFollow(needle, text[at + rest.length]))
-      ) {
-        keepBest(ranks, first + owners[at], (wordStarts[at] ? RANK.wordStart : RANK.inside) + 1);
-      }
+/** In カリフォルニア・アドベンチャー the second word's ア was folded away as a long vowel. */
+function scanAfterVowels(keys: Keys, needle: Needle, count: number, ranks: Ranks): void {
+  const { text, wordStarts, owners, first } = keys;
+  const rest = needle.text.slice(count);
+  for (let at = text.indexOf(rest); at >= 0; at = text.indexOf(rest, at + 1)) {
+    const startsWord = wordStarts[at] === 1;
+    if (
+      (startsWord || rest.length > 1) &&
+      lengthens(text.charCodeAt(at - 1), needle.text.charCodeAt(0)) &&
+      lengthens(text.charCodeAt(at - 1), needle.text.charCodeAt(count - 1)) &&
+      (!needle.pending || canFollow(needle, text[at + rest.length]))
+    ) {
+      keepBest(ranks, first + owners[at], (startsWord ? RANK.wordStart : RANK.inside) + 1);
     }
   }
 }

@@ -45,7 +45,7 @@ function allowedEdits({ text, pending }: Needle): number {
   if (pending || /^\d+$/.test(text)) {
     return 0;
   }
-  if (text.length >= (/[a-z]/.test(text) ? 9 : 8)) {
+  if (text.length >= (/[a-z]/.test(text) ? 9 : 7)) {
     return 2;
   }
   return text.length >= (/[\u3400-\u9fff]/.test(text) ? 3 : 4) ? 1 : 0;
