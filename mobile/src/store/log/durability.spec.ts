@@ -1,0 +1,191 @@
+import { range } from 'es-toolkit';
+import { v4 as uuid } from 'uuid';
+import { launch, setClock } from '../../../../test/support/app';
+import {
+  aVisit,
+  DISNEYSEA,
+  FUJI_Q,
+  FUJIYAMA,
+  ride,
+  seed,
+  xp,
+} from '../../../../test/support/visits';
+import { ledgerOf } from '../../domain/progress/ledger';
+import { addDays } from '../../domain/time';
+
+const days = count =>
+  range(count).map(day =>
+    aVisit(`${addDays('2020-01-01', day)}T10:00+09:00`, { rides: [FUJIYAMA] }),
+  );
+
+async function withLog(visits) {
+  const app = await launch();
+  await seed(app, visits);
+  return app;
+}
+
+async function readBack(device) {
+  const app = await launch(device);
+  const atLaunch = app.log.getState().ledger;
+  await app.log.loadAll();
+  return { ...app, atLaunch };
+}
+
+beforeEach(() => setClock('2027-01-07T09:00+09:00'));
+
+describe('a failing write', () => {
+  const day = [
+    app => app.visits.checkIn(FUJI_Q),
+    (app, id) => ride(app, id),
+    (app, id) =>
+      app.timeline.saveMeal(id, uuid(), { item: 'うどん', priceYen: 0, photo: null, time: null }),
+    (app, id) => app.visits.checkIn(DISNEYSEA, { leaving: id }),
+    (app, id) => ride(app, id, { count: 2 }),
+    (app, id) => app.visits.remove(id),
+  ];
+
+  it.each(range(day.length))(
+    'at step %i changes nothing, in memory or on the phone',
+    async failing => {
+      const app = await withLog(days(2));
+      let id;
+      for (const [index, step] of day.entries()) {
+        if (index === failing) {
+          const before = app.log.history();
+          app.device.storage.failWrites();
+          await expect(step(app, id)).rejects.toThrow('storage.writeFailed');
+          app.device.storage.heal();
+          expect(app.log.history()).toEqual(before);
+          expect((await readBack(app.device)).log.history()).toEqual(before);
+        }
+        const result = await step(app, id);
+        id ??= result;
+      }
+      const after = await readBack(app.device);
+      expect(after.log.history()).toEqual(app.log.history());
+      expect(after.atLaunch).toEqual(ledgerOf(after.log.history()));
+    },
+  );
+
+  it('names a full phone, whose log still opens', async () => {
+    const app = await withLog(days(3));
+    const id = await app.visits.checkIn(FUJI_Q);
+    app.device.storage.capacityBytes = 1;
+    await expect(ride(app, id)).rejects.toThrow('storage.full');
+    app.device.storage.values.delete('summary/head');
+    setClock('2027-01-09T09:00+09:00');
+    expect(xp(await launch(app.device))).toBe(xp(app));
+  });
+
+  it('keeps a visit deleted when only the removal of its key fails', async () => {
+    const app = await launch();
+    const id = await app.visits.checkIn(FUJI_Q);
+    app.device.storage.failWrites({ after: 1 });
+    await app.visits.remove(id);
+    app.device.storage.heal();
+    app.device.storage.values.delete('summary/head');
+    const after = await readBack(app.device);
+    expect(after.log.history()).toEqual([]);
+    expect(after.faults.getState()).toEqual({});
+  });
+});
+
+describe('reading', () => {
+  it('never takes a failed read for an empty log', async () => {
+    const { device } = await withLog(days(3));
+    const stored = new Map(device.storage.values);
+    device.storage.failReads();
+    await expect(launch(device)).rejects.toThrow('storage.readFailed');
+    expect(device.storage.values).toEqual(stored);
+  });
+
+  it.each([
+    ['cut short', text => text.slice(0, 40), 'unreadable'],
+    ['of the wrong shape', text => text.replace('"rides":[', '"rides":[null,'), 'unreadable'],
+    ['too large for Android', text => text + ' '.repeat(3_000_000), 'unreadable'],
+    ['from a newer version', text => text.replace('"v":1', '"v":2'), 'newer'],
+  ])(
+    'reports a record that is %s, leaves it untouched and opens the rest',
+    async (_, spoil, fault) => {
+      const visits = days(3);
+      const { device } = await withLog(visits);
+      const key = `visit/${visits[1].id}`;
+      const spoilt = spoil(device.storage.values.get(key));
+      device.storage.values.set(key, spoilt);
+
+      const app = await readBack(device);
+      expect(app.faults.getState()).toEqual({ [key]: fault });
+      expect(app.log.history()).toEqual([visits[2], visits[0]]);
+      await app.visits.checkIn(FUJI_Q);
+      await expect(seed(app, [visits[1]])).rejects.toThrow('storage.untouched');
+      expect(device.storage.values.get(key)).toBe(spoilt);
+    },
+  );
+
+  it.each([
+    ['missing', values => values.delete('summary/year/2020')],
+    ['unreadable', values => values.set(`summary/park/${FUJI_Q}`, '{')],
+    [
+      'wrong',
+      values =>
+        values.set('summary/head', '{"v":1,"data":{"activeId":null,"years":[],"parkIds":[]}}'),
+    ],
+  ])('rebuilds a summary that is %s', async (_, spoil) => {
+    const app = await withLog(days(3));
+    const id = await app.visits.checkIn(DISNEYSEA);
+    spoil(app.device.storage.values);
+    await readBack(app.device);
+    const next = await launch(app.device);
+    expect(next.log.getState()).toMatchObject({
+      ledger: app.log.getState().ledger,
+      active: { id },
+      isComplete: false,
+    });
+  });
+
+  it('sets unreadable settings aside before it writes new ones, and never writes over newer ones', async () => {
+    const { device } = await launch();
+    device.storage.values.set('settings', 'garbage');
+    await (await launch(device)).settings.set({ language: 'ja' });
+    expect([...device.storage.values.values()]).toContain('garbage');
+    device.storage.values.set('settings', '{"v":2,"data":{}}');
+    await expect((await launch(device)).settings.set({ language: 'ja' })).rejects.toThrow(
+      'storage.newer',
+    );
+  });
+});
+
+describe('size', () => {
+  it('launches a long log from a handful of visits, and saves a ride by writing one', async () => {
+    const long = await withLog(days(1200));
+    const id = await long.visits.checkIn(FUJI_Q);
+    const app = await launch(long.device);
+    expect(app.log.history().length).toBeLessThan(10);
+    expect(xp(app)).toBe(1201 * 100 + 50 + 1200 * 10);
+
+    const setMany = jest.spyOn(app.device.storage, 'setMany');
+    await ride(app, id);
+    expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([[`visit/${id}`]]);
+    await app.log.loadAll();
+    expect(app.log.history()).toHaveLength(1201);
+  });
+
+  it('splits a huge visit into values under 500 KB, and leaves none behind', async () => {
+    const visit = aVisit('2027-01-06T10:00+09:00');
+    visit.notes = range(400).map(index => ({
+      id: uuid(),
+      visitId: visit.id,
+      at: visit.entryAt,
+      text: '🎢'.repeat(1600 + index),
+    }));
+    const { device } = await withLog([visit]);
+    for (const value of device.storage.values.values()) {
+      expect(Buffer.byteLength(value)).toBeLessThan(500_000);
+      expect(value.isWellFormed()).toBe(true);
+    }
+    const app = await readBack(device);
+    expect(app.log.history()).toEqual([visit]);
+    await app.visits.remove(visit.id);
+    expect([...device.storage.values.values()].join()).not.toContain('🎢');
+  });
+});
