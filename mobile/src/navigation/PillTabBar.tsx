@@ -9,10 +9,13 @@ import Surface from '../components/Surface';
 import Touchable from '../components/Touchable';
 import { surfaces } from '../theme/palette';
 import { radius, size, space, spring } from '../theme/tokens';
-import type { TabParams } from './routes';
+import type { TabParams } from './params';
 
 const ICONS: Record<keyof TabParams, IconName> = {
   Home: 'home-variant',
+  Search: 'magnify',
+  Map: 'map',
+  Stats: 'chart-bar',
   Profile: 'account',
 };
 

@@ -21,10 +21,12 @@ const READ_AHEAD_DELAY = 3 * SECOND;
 /** A group of stores with a life of its own. */
 export interface Feature<Stores> {
   stores: Stores;
+  /** Runs before any feature opens. */
+  prepare?(): Promise<void>;
   /** Reads what the first screen needs. Never waits for the network. */
-  open(): Promise<void>;
+  open?(): Promise<void>;
   /** Starts the work in the background, once every feature is open. */
-  start(): Unsubscribe;
+  start?(): Unsubscribe;
 }
 
 /** The log itself, which every other feature builds on. */

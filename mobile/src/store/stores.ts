@@ -1,15 +1,56 @@
 import type { Config } from '../config';
 import type { Device } from '../device/device';
-import { createCore, type CoreStores, type Feature } from './coreStores';
+import type { Unsubscribe } from '../device/system';
+import {
+  createAccount,
+  type AccountEnvironment,
+  type AccountStores,
+} from './account/accountFeature';
+import { createBackup, type BackupStores } from './backup/backupFeature';
+import { createCore, type CoreStores } from './coreStores';
+import { createExplore, type ExploreStores } from './explore/exploreFeature';
+import { createPro, type ProEnvironment, type ProStores } from './pro/proFeature';
+import { createTransfer, type TransferStores } from './transfer/transferFeature';
 
 /** What an entry point hands in. */
-export interface Environment {
-  device: Device;
-  config: Config;
+export type Environment = { device: Device; config: Config } & ProEnvironment & AccountEnvironment;
+
+export type Stores = CoreStores &
+  ProStores &
+  AccountStores &
+  ExploreStores &
+  TransferStores &
+  BackupStores;
+
+export interface Application {
+  stores: Stores;
+  open(): Promise<void>;
+  start(): Unsubscribe;
 }
 
-export type Stores = CoreStores;
+/** `restart` throws these stores away and launches afresh, as after erasing everything. */
+export function createApp(environment: Environment, restart: () => void): Application {
+  const core = createCore(environment.device, environment.config);
+  const pro = createPro(core.stores, environment);
+  const account = createAccount(core.stores, environment);
+  const base = { ...core.stores, ...pro.stores, ...account.stores };
+  const explore = createExplore(base);
+  const transfer = createTransfer(base);
+  const backup = createBackup(base, restart);
+  const others = [pro, account, explore, transfer, backup];
 
-export function createApp({ device, config }: Environment): Feature<Stores> {
-  return createCore(device, config);
+  return {
+    stores: { ...base, ...explore.stores, ...transfer.stores, ...backup.stores },
+
+    async open() {
+      await Promise.all(others.map(feature => feature.prepare?.()));
+      await core.open?.();
+      await Promise.all(others.map(feature => feature.open?.()));
+    },
+
+    start() {
+      const stops = [core, ...others].map(feature => feature.start?.());
+      return () => stops.forEach(stop => stop?.());
+    },
+  };
 }

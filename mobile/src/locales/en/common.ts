@@ -8,6 +8,7 @@ export const common = {
     delete: 'Delete',
     done: 'Done',
     save: 'Save',
+    share: 'Share',
     undo: 'Undo',
     retry: 'Try again',
     loading: 'Loading',

@@ -2,6 +2,7 @@ export const profile = {
   profile: {
     toNextLevel: '{{xp, number}} XP to level {{level}}',
     settings: 'Settings',
+    yourData: 'Your data',
     language: 'Language',
     languages: { system: 'Same as the phone', ja: '日本語', en: 'English' },
   },

@@ -11,6 +11,7 @@ export const common: Translation<typeof english> = {
     delete: '削除',
     done: '完了',
     save: '保存',
+    share: 'シェア',
     undo: '元に戻す',
     retry: '再試行',
     loading: '読み込み中',

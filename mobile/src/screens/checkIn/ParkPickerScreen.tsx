@@ -13,7 +13,7 @@ import { parksByRecency } from '../../domain/progress/totals';
 import { createMatcher } from '../../domain/search/matcher';
 import { useLedger, usePlaces } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { space } from '../../theme/tokens';
 import AddParkSheet from './AddParkSheet';
 import NearbyParks from './NearbyParks';

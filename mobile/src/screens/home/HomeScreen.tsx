@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import AdSlot from '../../components/AdSlot';
 import TabScreen from '../../components/layout/TabScreen';
 import { useActiveVisit } from '../../hooks/useLog';
+import DailyStrip from '../community/DailyStrip';
 import { useKeptMeal } from '../meal/useKeptMeal';
+import MergeOffer from '../ownEntries/MergeOffer';
 import QueueTimer from '../ride/QueueTimer';
 import ActiveTicket from './ActiveTicket';
 import CheckInPanel from './CheckInPanel';
@@ -25,9 +28,14 @@ export default function HomeScreen(): ReactElement {
           <RideAgain visit={visit} />
         </>
       ) : (
-        <CheckInPanel />
+        <>
+          <CheckInPanel />
+          <MergeOffer />
+          <DailyStrip />
+        </>
       )}
       <RecentVisits />
+      <AdSlot />
     </TabScreen>
   );
 }

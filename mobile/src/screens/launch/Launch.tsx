@@ -36,7 +36,7 @@ export default function Launch({
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   useEffect(() => {
-    const app = createApp(run.environment);
+    const app = createApp(run.environment, () => setRun({ ...run }));
     const stops = followLanguage(app.stores);
     let isCurrent = true;
     app.open().then(

@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 import Section from '../../components/layout/Section';
 import TabScreen from '../../components/layout/TabScreen';
 import Text from '../../components/Text';
+import AccountSection from '../account/AccountSection';
+import BackupRow from '../backup/BackupRow';
+import OwnEntriesRow from '../ownEntries/OwnEntriesRow';
+import TransferRows from '../transfer/TransferRows';
 import LanguageRow from './LanguageRow';
 import LevelCard from './LevelCard';
 
@@ -13,6 +17,12 @@ export default function ProfileScreen(): ReactElement {
       <LevelCard />
       <Section title={t('profile.settings')}>
         <LanguageRow />
+      </Section>
+      <AccountSection />
+      <Section title={t('profile.yourData')}>
+        <BackupRow />
+        <TransferRows />
+        <OwnEntriesRow />
       </Section>
       <Text variant="detail" color="secondary" centered>
         {t('common.unofficial')}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -24,6 +25,7 @@ import { withVisit, type VisitScreenProps } from './withVisit';
 function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const { visits } = useStores();
   const items = useMemo(() => timelineOf(visit), [visit]);
@@ -42,6 +44,11 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
     <Screen>
       <TopBar>
         <IconButton icon="trash-can-outline" label={t('visit.delete')} onPress={handleDelete} />
+        <IconButton
+          icon="share-variant"
+          label={t('common.share')}
+          onPress={() => navigation.navigate('Share', { visitId: visit.id })}
+        />
       </TopBar>
       <Surface tone="light" style={styles.fill}>
         <FlatList

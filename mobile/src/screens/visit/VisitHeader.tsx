@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import Figure from '../../components/Figure';
+import Icon from '../../components/Icon';
 import Surface from '../../components/Surface';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
 import { earlierVisits } from '../../domain/progress/totals';
 import { xpOfVisit } from '../../domain/progress/xp';
 import { minutesWaited, rideCountOf } from '../../domain/visits/timeline';
@@ -13,7 +16,7 @@ import type { Visit } from '../../domain/visits/visit';
 import { useFormat } from '../../hooks/useFormat';
 import { useLedger, usePlaces } from '../../hooks/useLog';
 import { UNKNOWN } from '../../locales/format';
-import { radius, space } from '../../theme/tokens';
+import { radius, size, space } from '../../theme/tokens';
 import VisitFields from './VisitFields';
 
 interface VisitHeaderProps {
@@ -24,6 +27,7 @@ interface VisitHeaderProps {
 export default function VisitHeader({ visit }: VisitHeaderProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const park = usePlaces().park(visit.parkId);
   const { entries } = useLedger();
   const earlier = useMemo(() => earlierVisits(entries, visit), [entries, visit]);
@@ -41,9 +45,15 @@ export default function VisitHeader({ visit }: VisitHeaderProps): ReactElement {
           </Text>
           {visit.isBackfilled && <Tag label={t('visit.backfilled')} />}
         </View>
-        <Text role="heading" variant="title">
-          {format.name(park)}
-        </Text>
+        <Touchable
+          role="link"
+          onPress={() => navigation.navigate('ParkDetail', { parkId: park.id })}
+          style={styles.park}>
+          <Text role="heading" variant="title" style={styles.name}>
+            {format.name(park)}
+          </Text>
+          <Icon name="chevron-right" color="secondary" />
+        </Touchable>
         <VisitFields visit={visit} />
       </View>
       <Surface tone="light" style={styles.sheet}>
@@ -68,6 +78,8 @@ export default function VisitHeader({ visit }: VisitHeaderProps): ReactElement {
 const styles = StyleSheet.create({
   top: { gap: space.xs, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  park: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flexShrink: 1 },
   // The overlap hides the seam that a fractional height would leave.
   sheet: {
     gap: space.lg,

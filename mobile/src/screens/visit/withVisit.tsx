@@ -3,7 +3,7 @@ import Screen from '../../components/layout/Screen';
 import TopBar from '../../components/layout/TopBar';
 import type { Visit } from '../../domain/visits/visit';
 import { useVisit } from '../../hooks/useLog';
-import type { StackParams } from '../../navigation/routes';
+import type { StackParams } from '../../navigation/params';
 
 export interface VisitScreenProps<Name extends keyof StackParams> {
   visit: Visit;

@@ -1,0 +1,4 @@
+import type { badges as english } from '../en/badges';
+import type { Translation } from '../translation';
+
+export const badges: Translation<typeof english> = {};

@@ -1,0 +1,5 @@
+export type AccountParams = {
+  SignIn: undefined;
+};
+
+export const accountRoutes = null;

@@ -1,0 +1,5 @@
+export type BackupParams = {
+  Backup: undefined;
+};
+
+export const backupRoutes = null;

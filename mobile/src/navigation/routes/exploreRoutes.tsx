@@ -1,0 +1,6 @@
+export type ExploreParams = {
+  ParkDetail: { parkId: string };
+  AttractionDetail: { attractionId: string };
+};
+
+export const exploreRoutes = null;

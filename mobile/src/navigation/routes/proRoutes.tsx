@@ -1,0 +1,5 @@
+export type ProParams = {
+  PastVisitForm: { parkId?: string };
+};
+
+export const proRoutes = null;

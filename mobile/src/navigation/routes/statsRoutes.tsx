@@ -1,0 +1,5 @@
+export type StatsParams = {
+  RemainingParks: { scope: string };
+};
+
+export const statsRoutes = null;

@@ -1,0 +1,5 @@
+export type TransferParams = {
+  Import: undefined;
+};
+
+export const transferRoutes = null;

@@ -1,0 +1,3 @@
+export default function AccountSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function BackupRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function DailyStrip(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function MergeOffer(): null {
+  return null;
+}

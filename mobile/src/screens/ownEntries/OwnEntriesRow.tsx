@@ -1,0 +1,3 @@
+export default function OwnEntriesRow(): null {
+  return null;
+}

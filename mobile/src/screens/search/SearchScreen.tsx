@@ -1,0 +1,3 @@
+export default function SearchScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TransferRows(): null {
+  return null;
+}
