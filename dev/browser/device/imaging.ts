@@ -1,0 +1,43 @@
+import { domToCanvas } from 'modern-screenshot';
+import type { ImageResizer } from '../../../mobile/src/device/images';
+import type { ViewCapture } from '../../../mobile/src/device/views';
+import { readUri, temporaryUri } from './fileUris';
+
+/** Only the pixels reach the new file, so it has no metadata. */
+async function encode(
+  image: CanvasImageSource,
+  { width, height }: { width: number; height: number },
+  format: ImageEncodeOptions,
+): Promise<string> {
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d')!;
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, width, height);
+  return temporaryUri(await canvas.convertToBlob(format));
+}
+
+export const imageResizer: ImageResizer = {
+  async shrink(uri, longEdge) {
+    const image = await createImageBitmap(readUri(uri), { imageOrientation: 'from-image' });
+    const scale = Math.min(1, longEdge / Math.max(image.width, image.height));
+    const size = {
+      width: Math.max(1, Math.round(image.width * scale)),
+      height: Math.max(1, Math.round(image.height * scale)),
+    };
+    const shrunk = await encode(image, size, { type: 'image/jpeg', quality: 0.85 });
+    image.close();
+    return { uri: shrunk, ...size };
+  },
+};
+
+export const viewCapture: ViewCapture = {
+  async capture(view, pixels) {
+    // react-native-web gives a view's element as its ref.
+    const element = view as unknown as HTMLElement;
+    // The size as laid out: a parent's transform may be showing the view smaller.
+    const style = getComputedStyle(element);
+    const [width, height] = [style.width, style.height].map(parseFloat);
+    const canvas = await domToCanvas(element, { width, height, scale: pixels.width / width });
+    return encode(canvas, pixels, { type: 'image/png' });
+  },
+};

@@ -1,0 +1,99 @@
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import type { Bounds, MapCanvasProps } from '../../../../mobile/src/device/map';
+import { LAND, longitudeNear } from './land';
+import LeafletMarker from './LeafletMarker';
+import './map.css';
+
+const LAND_STYLE = {
+  fillColor: '#212121',
+  fillOpacity: 1,
+  color: '#3A3A3A',
+  weight: 1,
+  interactive: false,
+};
+
+function createMap(element: HTMLElement): L.Map {
+  return L.map(element, {
+    renderer: L.canvas({ padding: 0.5 }),
+    layers: LAND.map(outline => L.polygon(outline, LAND_STYLE)),
+    minZoom: 1,
+    maxZoom: 19,
+    zoomSnap: 0,
+    zoomControl: false,
+    attributionControl: false,
+    worldCopyJump: true,
+    trackResize: false,
+  });
+}
+
+function boundsOf(map: L.Map): Bounds {
+  const box = map.getBounds();
+  const showsAll = box.getEast() - box.getWest() >= 360;
+  return {
+    west: showsAll ? -180 : longitudeNear(box.getWest(), 0),
+    south: box.getSouth(),
+    east: showsAll ? 180 : longitudeNear(box.getEast(), 0),
+    north: box.getNorth(),
+  };
+}
+
+export default function LeafletMap({
+  focus,
+  markers,
+  covered,
+  onMove,
+  onMarkerPress,
+}: MapCanvasProps): ReactElement {
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<L.Map | null>(null);
+  const [centre, setCentre] = useState(0);
+
+  const handleMove = useEffectEvent((moved: L.Map) => {
+    setCentre(moved.getCenter().lng);
+    onMove(boundsOf(moved));
+  });
+
+  const show = useEffectEvent(({ west, south, east, north }: Bounds) => {
+    map?.fitBounds(L.latLngBounds([south, west], [north, east < west ? east + 360 : east]), {
+      paddingTopLeft: [0, covered.top],
+      paddingBottomRight: [0, covered.bottom],
+    });
+  });
+
+  useEffect(() => {
+    const element = container.current!;
+    const created = createMap(element);
+    created.on('moveend', () => handleMove(created));
+    // A map in a hidden tab has no size, and can't be fitted to anything until it shows.
+    const observer = new ResizeObserver(() => {
+      if (element.clientHeight > 0) {
+        created.invalidateSize();
+        setMap(created);
+      }
+    });
+    observer.observe(element);
+    return () => {
+      observer.disconnect();
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => show(focus), [map, focus]);
+
+  return (
+    <>
+      <div ref={container} className="map" />
+      {map &&
+        markers.map(marker => (
+          <LeafletMarker
+            key={marker.id}
+            map={map}
+            marker={{ ...marker, lng: longitudeNear(marker.lng, centre) }}
+            onPress={() => onMarkerPress(marker)}
+          />
+        ))}
+    </>
+  );
+}
