@@ -3,11 +3,15 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { providePaywall } from './src/components/feedback/paywall';
 import RootNavigator from './src/navigation/RootNavigator';
 import CrashScreen from './src/screens/launch/CrashScreen';
 import Launch from './src/screens/launch/Launch';
+import { presentPaywall } from './src/screens/pro/presentPaywall';
 import type { Environment } from './src/store/stores';
 import { surfaces } from './src/theme/palette';
+
+providePaywall(presentPaywall);
 
 export default function App(environment: Environment): ReactElement {
   return (
