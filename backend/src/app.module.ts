@@ -1,5 +1,7 @@
-import { Module } from '@nestjs/common';
+import { LIMITS } from '@hanken/contract';
+import { Module, RequestMethod, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { json, urlencoded } from 'express';
 import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
 import { CatalogModule } from './catalog/catalog.module';
@@ -33,4 +35,12 @@ import { SweepModule } from './sweep/sweep.module';
     { provide: APP_FILTER, useClass: ApiErrorFilter },
   ],
 })
-export class AppModule {}
+export class AppModule implements NestModule {
+  /** Here the parsers come after the logger, so a body that they refuse is logged too. */
+  configure(consumer: MiddlewareConsumer): void {
+    const options = { limit: LIMITS.bodyBytes };
+    consumer
+      .apply(json(options), urlencoded(options))
+      .forRoutes({ path: '{*path}', method: RequestMethod.POST });
+  }
+}

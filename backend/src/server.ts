@@ -1,4 +1,3 @@
-import { LIMITS } from '@hanken/contract';
 import type { INestApplication, Type } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { NestFactory } from '@nestjs/core';
@@ -23,8 +22,6 @@ export async function startServer(
   app.set('trust proxy', config.get('TRUSTED_PROXIES', { infer: true }));
   // HTTPS is the reverse proxy's job, and the deletion page must also work without one.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
-  app.useBodyParser('json', { limit: LIMITS.bodyBytes });
-  app.useBodyParser('urlencoded', { limit: LIMITS.bodyBytes, extended: false });
   app.get(OpenApiService).describe(app);
 
   try {
