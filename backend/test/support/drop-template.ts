@@ -1,0 +1,3 @@
+export default function dropTemplate() {
+  return globalThis.templateDatabase.drop();
+}
