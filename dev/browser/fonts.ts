@@ -4,24 +4,23 @@ import geistRegular from '../../mobile/assets/fonts/Geist-Regular.ttf';
 import notoBold from '../../mobile/assets/fonts/NotoSansJP-Bold.ttf';
 import notoRegular from '../../mobile/assets/fonts/NotoSansJP-Regular.ttf';
 
-const JAPANESE = 'U+2460-27BF, U+2E80-9FFF, U+F900-FAFF, U+FF00-FFEF, U+20000-2FFFF';
-
 /** A phone's fonts are part of the app, so these must also be there offline, for a capture. */
 async function hold(url: string): Promise<string> {
   const response = await fetch(url);
   return URL.createObjectURL(await response.blob());
 }
 
-function face(family: string, url: string, range = 'U+0-10FFFF'): string {
-  return `@font-face { font-family: ${family}; src: url(${url}); unicode-range: ${range}; }`;
+function face(family: string, url: string): string {
+  return `@font-face { font-family: ${family}; src: url(${url}); }`;
 }
 
 async function textFaces(weight: string, files: [string, string]): Promise<string[]> {
   const [geist, noto] = await Promise.all(files.map(hold));
   return [
+    // A phone falls back on its own Japanese font, which this computer may lack. Of two faces
+    // with one name, the later is tried first.
+    face(`Geist-${weight}`, noto),
     face(`Geist-${weight}`, geist),
-    // A phone falls back on its own Japanese font, which this computer may lack.
-    face(`Geist-${weight}`, noto, JAPANESE),
     face(`NotoSansJP-${weight}`, noto),
   ];
 }
