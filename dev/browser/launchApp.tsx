@@ -5,6 +5,7 @@ import type { Device } from '../../mobile/src/device/device';
 import { createBrowserDevice } from './device/browserDevice';
 import { openInstallation } from './device/installation';
 import { imitatePhoneRequests } from './device/requests';
+import { createLocale } from './device/system';
 import { loadFonts } from './fonts';
 import type { PreviewOptions } from './options';
 
@@ -17,10 +18,11 @@ declare global {
 
 export async function launchApp(root: Root, options: PreviewOptions): Promise<void> {
   imitatePhoneRequests();
-  const [installation] = await Promise.all([openInstallation(options.log), loadFonts()]);
-  const device = createBrowserDevice(installation, options.lang);
+  const locale = createLocale(options.lang);
+  const [installation] = await Promise.all([openInstallation(options.log, locale), loadFonts()]);
+  const device = createBrowserDevice(installation, locale);
   window.device = device;
-  document.documentElement.lang = device.locale.languages()[0];
+  document.documentElement.lang = locale.languages()[0];
 
   // Benchmarks time the launch from here: a phone does none of the work above.
   performance.mark('launch');

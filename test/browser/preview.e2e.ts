@@ -95,6 +95,22 @@ test('the location permission is refused unless a position is given', async ({ a
   expect(await page.evaluate(() => window.device.locator.locate())).toEqual({ status: 'refused' });
 });
 
+test('each sample has a store of its own, which is seeded once', async ({ app, page }) => {
+  const count = () =>
+    page.evaluate(async () => ({
+      visits: (await window.device.storage.getAllKeys()).filter(key => /^visit\//.test(key)).length,
+      hasPhotos: (await window.device.documents.list('photos')).length > 0,
+    }));
+  await app.open({ log: 'fan' });
+  expect(await count()).toEqual({ visits: 60, hasPhotos: true });
+  await page.evaluate(() => window.device.documents.remove('photos'));
+
+  await app.open();
+  expect(await count()).toEqual({ visits: 0, hasPhotos: false });
+  await app.open({ log: 'fan' });
+  expect(await count()).toEqual({ visits: 60, hasPhotos: false });
+});
+
 test.describe('in a wide window', () => {
   test.use({ viewport: { width: 1280, height: 900 } });
 

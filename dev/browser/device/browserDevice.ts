@@ -1,20 +1,21 @@
 import type { Device } from '../../../mobile/src/device/device';
+import type { Locale } from '../../../mobile/src/device/system';
 import { imageResizer, viewCapture } from './imaging';
 import type { Installation } from './installation';
 import MapCanvas from './map/MapCanvas';
 import { documentPicker, photoPicker } from './pickers';
-import { connectivity, createBackButton, createLocale, lifecycle, locator } from './system';
+import { connectivity, createBackButton, lifecycle, locator } from './system';
 import DateTimePicker from './views/DateTimePicker';
 import Pager from './views/Pager';
 import { openSettings, shareSheet } from './views/systemDialogs';
 
-export function createBrowserDevice(installation: Installation, language?: string): Device {
+export function createBrowserDevice(installation: Installation, locale: Locale): Device {
   return {
     ...installation,
     connectivity,
     lifecycle,
     backButton: createBackButton(),
-    locale: createLocale(language),
+    locale,
     locator,
     photoPicker,
     imageResizer,

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '../../../mobile/src/device/device';
+import type { Locale } from '../../../mobile/src/device/system';
 import type { SampleName } from '../../samples/names';
 import { openFolder } from './browserFolder';
 
@@ -24,12 +25,29 @@ async function open(sample?: SampleName): Promise<Installation> {
   };
 }
 
-export async function openInstallation(sample?: SampleName): Promise<Installation> {
-  return open(sample);
+async function erase({ storage, keychain, documents, cache }: Installation): Promise<void> {
+  await storage.removeMany(await storage.getAllKeys());
+  await Promise.all([keychain.clear(), documents.remove(''), cache.remove('')]);
+}
+
+/** A sample is written on its first launch, in the phone's language at that time. */
+export async function openInstallation(
+  sample: SampleName | undefined,
+  locale: Locale,
+): Promise<Installation> {
+  const installation = await open(sample);
+  const seeded = nameOf(sample, 'seeded');
+  if (sample && !localStorage.getItem(seeded)) {
+    const { seedSample } = await import('../seedSample');
+    // A reload may have cut an earlier attempt short.
+    await erase(installation);
+    await seedSample(installation, sample, locale);
+    localStorage.setItem(seeded, 'true');
+  }
+  return installation;
 }
 
 export async function eraseInstallation(sample?: SampleName): Promise<void> {
-  const { storage, keychain, documents, cache } = await open(sample);
-  await storage.removeMany(await storage.getAllKeys());
-  await Promise.all([keychain.clear(), documents.remove(''), cache.remove('')]);
+  localStorage.removeItem(nameOf(sample, 'seeded'));
+  await erase(await open(sample));
 }
