@@ -1,0 +1,16 @@
+// The entry of debug builds: MainApplication.kt and AppDelegate.swift ask Metro for this file.
+import 'react-native-get-random-values';
+import { API_URL, HAS_ANDROID_MAPS_KEY } from '@env';
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import App from '../../mobile/App';
+import { name } from '../../mobile/app.json';
+import { version } from '../../mobile/package.json';
+import { createNativeDevice } from '../../mobile/src/device/native/createNativeDevice';
+
+const props = {
+  device: createNativeDevice({ hasAndroidMapsKey: HAS_ANDROID_MAPS_KEY === 'true' }),
+  config: { apiUrl: API_URL ?? 'http://localhost:3001', version: `${version}-dev` },
+};
+
+AppRegistry.registerComponent(name, () => () => createElement(App, props));
