@@ -1,11 +1,14 @@
-import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import PagerView, { type PagerViewOnPageSelectedEvent } from 'react-native-pager-view';
+import PagerView, {
+  type PagerViewOnPageSelectedEvent,
+  type PagerViewRef,
+} from 'react-native-pager-view';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { PagerProps } from '../views';
 
 export default function Pager({ page, onPageChange, children }: PagerProps): ReactElement {
-  const pager = useRef<ComponentRef<typeof PagerView>>(null);
+  const pager = useRef<PagerViewRef>(null);
   const [initialPage] = useState(page);
   const shown = useRef(page);
   // The native view also reports pages that it was told to show, late when taps come quickly.
@@ -16,7 +19,7 @@ export default function Pager({ page, onPageChange, children }: PagerProps): Rea
     if (page !== shown.current) {
       shown.current = page;
       swiped.current = false;
-      pager.current?.setPage(page, { animation: reducedMotion ? 'none' : 'scroll' });
+      pager.current?.[reducedMotion ? 'setPageWithoutAnimation' : 'setPage'](page);
     }
   }, [page, reducedMotion]);
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { type MapMarkerProps, Marker } from 'react-native-maps';
+import { fonts } from '../../../theme/fonts';
 import { surfaces } from '../../../theme/palette';
 import { radius, size, typeScale } from '../../../theme/tokens';
 
@@ -38,7 +39,7 @@ const styles = StyleSheet.create({
   },
   count: {
     color: surfaces.dark.text,
-    fontFamily: 'Geist-Bold',
+    fontFamily: fonts.latin.bold,
     fontSize: typeScale.caption.fontSize,
   },
 });
