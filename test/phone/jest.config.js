@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'phone',
+  testMatch: ['<rootDir>/*.test.ts'],
+  transform: { '\\.ts$': '@swc/jest' },
+};
