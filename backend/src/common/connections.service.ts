@@ -22,8 +22,8 @@ export class ConnectionsService implements OnModuleInit, BeforeApplicationShutdo
   beforeApplicationShutdown(): void {
     const { server } = this;
     server.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
-    const idle = setInterval(() => server.closeIdleConnections(), 100).unref();
-    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS).unref();
+    const idle = setInterval(() => server.closeIdleConnections(), 100);
+    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
     server.once('close', () => [idle, deadline].forEach(clearTimeout));
   }
 }

@@ -6,7 +6,7 @@ export const LOAN_MS = 8000;
 
 /** A pool that comes through an outage with all its connections usable. */
 export function createPool(connectionString: string): Pool {
-  const loans = new Map<PoolClient, NodeJS.Timeout>();
+  const loans = new Map<PoolClient, ReturnType<typeof setTimeout>>();
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: CONNECT_MS,
@@ -16,7 +16,10 @@ export function createPool(connectionString: string): Pool {
   // A connection that is kept too long is closed. A query timeout would instead leave it open in
   // mid-transaction, where later writes could seem to succeed and never be committed.
   pool.on('acquire', client => {
-    loans.set(client, setTimeout(() => void client.end(), LOAN_MS).unref());
+    loans.set(
+      client,
+      setTimeout(() => void client.end(), LOAN_MS),
+    );
   });
   pool.on('release', (_error, client) => {
     clearTimeout(loans.get(client));
