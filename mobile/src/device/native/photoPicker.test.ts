@@ -6,6 +6,7 @@ const picker = createPhotoPicker();
 test('takes one photo, or picks up to the limit', async () => {
   expect(await picker.pick('camera', 3)).toHaveProperty('uris.length', 1);
   expect(await picker.pick('library', 3)).toHaveProperty('uris.length', 3);
+  expect(await picker.pick('library', 500)).toHaveProperty('uris.length', 100);
 });
 
 test('says when the user cancels', async () => {

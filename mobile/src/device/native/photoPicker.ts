@@ -11,6 +11,9 @@ const FAILURES = {
   others: 'failed',
 } as const;
 
+// Android's picker throws, and ends the app, when it is asked for more.
+const MOST_AT_ONCE = 100;
+
 function toResult({ didCancel, errorCode, assets = [] }: ImagePickerResponse): PickResult {
   if (didCancel) {
     return { status: 'cancelled' };
@@ -31,11 +34,12 @@ export function createPhotoPicker(): PhotoPicker {
         return { status: 'cancelled' };
       }
       open = true;
+      const selectionLimit = Math.min(limit, MOST_AT_ONCE);
       try {
         return toResult(
           source === 'camera'
             ? await launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })
-            : await launchImageLibrary({ mediaType: 'photo', selectionLimit: limit }),
+            : await launchImageLibrary({ mediaType: 'photo', selectionLimit }),
         );
       } catch {
         return { status: 'failed' };
