@@ -7,6 +7,7 @@ import Icon, { type IconName } from '../components/Icon';
 import { useTabBarLayout } from '../components/layout/useTabBarLayout';
 import Surface from '../components/Surface';
 import Touchable from '../components/Touchable';
+import { useIsKeyboardUp } from '../hooks/useIsKeyboardUp';
 import { surfaces } from '../theme/palette';
 import { radius, size, space, spring } from '../theme/tokens';
 import type { TabParams } from './params';
@@ -21,9 +22,10 @@ const ICONS: Record<keyof TabParams, IconName> = {
 
 const PADDING = 5;
 
-export default function PillTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+export default function PillTabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const { bottom } = useTabBarLayout();
+  const isKeyboardUp = useIsKeyboardUp();
   const slot = (useWindowDimensions().width - 2 * (space.gutter + PADDING)) / state.routes.length;
   const offset = state.index * slot;
   const slide = useAnimatedStyle(() => ({
@@ -37,7 +39,7 @@ export default function PillTabBar({ state, navigation }: BottomTabBarProps): Re
     }
   }
 
-  return (
+  return isKeyboardUp ? null : (
     <Surface tone="light" role="tablist" style={[styles.bar, { bottom }]}>
       <Animated.View style={[styles.chip, { width: slot }, slide]} />
       {state.routes.map((route, index) => {

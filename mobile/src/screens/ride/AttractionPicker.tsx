@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { present } from '../../components/feedback/overlays';
 import SearchField from '../../components/forms/SearchField';
 import ListRow from '../../components/ListRow';
@@ -9,6 +9,7 @@ import { inPickerOrder } from '../../domain/places/pickerOrder';
 import { createMatcher } from '../../domain/search/matcher';
 import { useLedger, usePlaces } from '../../hooks/useLog';
 import { space } from '../../theme/tokens';
+import CommonAttractions from '../park/CommonAttractions';
 import AddAttractionSheet from './AddAttractionSheet';
 import AttractionChoice, { type AttractionShortcuts } from './AttractionChoice';
 
@@ -89,12 +90,15 @@ export default function AttractionPicker({
           ) : null
         }
         ListFooterComponent={
-          <ListRow
-            icon="plus"
-            title={query ? t('parkPicker.addNamed', { name: query }) : t('rideForm.add')}
-            subtitle={t('parkPicker.addHint')}
-            onPress={handleAdd}
-          />
+          <View style={styles.footer}>
+            {!query && <CommonAttractions parkId={parkId} onAdd={handleChoose} />}
+            <ListRow
+              icon="plus"
+              title={query ? t('parkPicker.addNamed', { name: query }) : t('rideForm.add')}
+              subtitle={t('parkPicker.addHint')}
+              onPress={handleAdd}
+            />
+          </View>
         }
       />
     </>
@@ -103,5 +107,6 @@ export default function AttractionPicker({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.gutter, marginVertical: space.sm },
+  footer: { gap: space.md },
   list: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -8,12 +9,15 @@ import Chip from '../../components/Chip';
 import FieldError from '../../components/forms/FieldError';
 import FormInput from '../../components/forms/FormInput';
 import TextField from '../../components/forms/TextField';
+import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
 import { parseWholeNumber } from '../../domain/text';
 import type { Instant } from '../../domain/time';
 import type { RideDraft, RideInput } from '../../domain/visits/inputs';
 import { LIMITS, SEATS, type Visit } from '../../domain/visits/visit';
+import { useMergedId } from '../../hooks/useExplored';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlaces } from '../../hooks/useLog';
 import { fonts } from '../../theme/fonts';
@@ -39,7 +43,9 @@ export default function RideFields({
 }: RideFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const attraction = usePlaces().attraction(attractionId);
+  const navigation = useNavigation();
+  const attraction = usePlaces().attraction(useMergedId(attractionId));
+  const name = format.name(attraction);
   const count = useController({ control, name: 'count' });
   const time = useController({ control, name: 'time' });
   const note = useController({ control, name: 'note' }).field.value;
@@ -53,17 +59,24 @@ export default function RideFields({
   return (
     <Card style={styles.card}>
       <View style={styles.head}>
-        <View style={styles.name}>
-          <Text role="heading" variant="button">
-            {format.name(attraction)}
-          </Text>
+        <Touchable
+          role="link"
+          aria-label={t('attraction.about', { name })}
+          onPress={() => navigation.navigate('AttractionDetail', { attractionId })}
+          style={styles.name}>
+          <View style={styles.title}>
+            <Text role="heading" variant="button" style={styles.shrink}>
+              {name}
+            </Text>
+            <Icon name="information-outline" size={18} color="secondary" />
+          </View>
           <Text variant="detail" color="secondary">
             {format.line(
               format.figures(attraction) || t(`genres.${attraction.genre}`),
               attraction.closed && t('common.closed'),
             )}
           </Text>
-        </View>
+        </Touchable>
         <View style={styles.stepper}>
           <IconButton
             icon="minus"
@@ -126,7 +139,9 @@ export default function RideFields({
 const styles = StyleSheet.create({
   card: { padding: space.md, borderWidth: 3, borderColor: surfaces.light.inverse },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150, minHeight: size.touch },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shrink: { flexShrink: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   count: {
     width: size.touch,
