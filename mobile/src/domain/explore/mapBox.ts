@@ -16,7 +16,7 @@ export function isLocated(park: Park): park is LocatedPark {
 }
 
 /** Where the map starts, for everyone: starting at the user's position would reveal it. */
-export const JAPAN_BOX: Box = { west: 126, south: 25.5, east: 146.5, north: 45.8 };
+export const JAPAN_BOX: Box = { west: 124.5, south: 24, east: 146, north: 45.8 };
 
 /** At zoom 0 the world is this many points wide. */
 export const TILE = 256;

@@ -40,9 +40,9 @@ const CLUSTER_PREFIX = 'cluster/';
 /** Parks that still overlap here share a gate, and stay one cluster however far the map zooms. */
 const MAX_ZOOM = 16;
 /** In points: a little more than a thumb needs. */
-const RADIUS = 52;
+const RADIUS = 54;
 /** Clusters exist at whole zooms only. The next one is taken this early, while discs still clear. */
-const ZOOM_LEAD = 0.3;
+const ZOOM_LEAD = 0.4;
 const MARGIN = 0.5;
 /** The view is this much wider than an opened cluster. */
 const ROOM = 1.5;

@@ -9,6 +9,7 @@ import { applyMerges, applyMergesToCredits } from '../../domain/places/merges';
 import { Refusal } from '../../domain/refusal';
 import { createSerial } from '../../storage/serial';
 import type { CoreStores } from '../coreStores';
+import type { ProStores } from '../pro/proFeature';
 
 export interface OwnEntryActions {
   rename(id: string, input: OwnEntryInput): Promise<void>;
@@ -20,7 +21,8 @@ export interface OwnEntryActions {
   finishMerges(): Promise<void>;
 }
 
-export function createOwnEntryActions({ catalog, credits, log }: CoreStores): OwnEntryActions {
+export function createOwnEntryActions(stores: CoreStores & ProStores): OwnEntryActions {
+  const { badges, catalog, credits, log } = stores;
   const inOrder = createSerial();
 
   async function rewriteMerged(): Promise<void> {
@@ -56,10 +58,12 @@ export function createOwnEntryActions({ catalog, credits, log }: CoreStores): Ow
         return removeEntry(own, { places, ledger, credits: credits.getState() }, id);
       }),
 
-    async merge(id, targetId) {
-      // This one write decides the merge. The rest follows from it, now or at the next launch.
-      await catalog.own.update(own => mergeEntry(own, catalog.getState().catalog, id, targetId));
-      await finishMerges();
-    },
+    // Halfway through, one park's visits are under two ids, which must not earn a badge.
+    merge: (id, targetId) =>
+      badges.batch(async () => {
+        // This one write decides the merge. The rest follows from it, now or at the next launch.
+        await catalog.own.update(own => mergeEntry(own, catalog.getState().catalog, id, targetId));
+        await finishMerges();
+      }),
   };
 }
