@@ -1,13 +1,24 @@
-import type { Session } from '@hanken/contract';
-import { createStore } from 'zustand/vanilla';
+import type { Backend } from '../../api/backend';
+import { createClient } from '../../api/client';
+import { keepCatalogFresh, openCachedCatalog } from '../catalogUpdates/catalogUpdates';
+import { createDailyStore, type DailyStore } from '../community/dailyStore';
+import { createSharingStore, type SharingStore } from '../community/sharingStore';
 import type { CoreStores, Feature } from '../coreStores';
-import type { ReadonlyStore } from '../recordStore';
+import { createBackground, type Connection } from './background';
+import { createSessionStore, type SessionStore } from './sessionStore';
 
-export type AccountEnvironment = object;
+export interface AccountEnvironment {
+  /** Left out, it is the server at `config.apiUrl`. */
+  backend?: Backend;
+}
 
 export interface AccountStores {
-  connection: ReadonlyStore<{ isOnline: boolean }>;
-  session: ReadonlyStore<{ account: (Session & { email: string }) | null }>;
+  connection: Connection;
+  session: SessionStore;
+  dailyPhotos: DailyStore;
+  photoSharing: SharingStore;
+  /** Deletes the account and its shared photos from the server. The log and Pro stay. */
+  deleteAccount(): Promise<void>;
   /**
    * Queues the withdrawal of every shared or queued photo, and signs out. Gives the storage keys
    * that erasing must keep, so that those withdrawals still go out.
@@ -16,13 +27,47 @@ export interface AccountStores {
 }
 
 export function createAccount(
-  { device }: CoreStores,
-  _environment: AccountEnvironment,
+  core: CoreStores,
+  { backend = createClient(core.config.apiUrl) }: AccountEnvironment,
 ): Feature<AccountStores> {
-  const connection = createStore(() => ({ isOnline: false }));
-  const session = createStore(() => ({ account: null }));
+  const background = createBackground(core.device);
+  const session = createSessionStore(core, backend, background);
+  const online = { ...core, backend, background, session };
+  const dailyPhotos = createDailyStore(online);
+  const photoSharing = createSharingStore(online);
+  keepCatalogFresh(online);
+
   return {
-    stores: { connection, session, beforeErase: () => device.keychain.clear().then(() => []) },
-    start: () => device.connectivity.subscribe(isOnline => connection.setState({ isOnline })),
+    stores: {
+      connection: background.connection,
+      session,
+      dailyPhotos,
+      photoSharing,
+
+      async deleteAccount() {
+        const account = session.requireAccount();
+        await session.callAs(account, token => backend.deleteAccount(token));
+        await session.signOut();
+        await photoSharing.withdrawAll(account.tag);
+      },
+
+      async beforeErase() {
+        await photoSharing.withdrawAll();
+        await session.signOut();
+        return photoSharing.withdrawalKeys();
+      },
+    },
+
+    async open() {
+      await Promise.all([session.open(), dailyPhotos.open(), openCachedCatalog(online)]);
+    },
+
+    start() {
+      // A log that came with the phone's own backup belongs to someone who needs no welcome.
+      if (core.log.getState().ledger.entries.length > 0) {
+        void session.markWelcomed();
+      }
+      return background.start();
+    },
   };
 }
