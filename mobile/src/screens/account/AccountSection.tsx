@@ -1,3 +1,60 @@
-export default function AccountSection(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { confirm } from '../../components/feedback/confirm';
+import { showToast } from '../../components/feedback/toast';
+import Section from '../../components/layout/Section';
+import ListRow from '../../components/ListRow';
+import { useStores } from '../../hooks/useStores';
+import CommunitySettings from '../community/CommunitySettings';
+import { useSignIn } from './useSignIn';
+
+/** Profile's community settings, and the account that sharing needs. */
+export default function AccountSection(): ReactElement {
+  const { t } = useTranslation();
+  const { session, deleteAccount } = useStores();
+  const account = useStore(session, state => state.account);
+  const signIn = useSignIn();
+
+  async function handleSignOut(): Promise<void> {
+    const question = { title: t('account.signOutTitle'), message: t('account.signOutMessage') };
+    if (await confirm({ ...question, confirmLabel: t('account.signOut') })) {
+      await session.signOut();
+      showToast({ message: t('account.signedOut') });
+    }
+  }
+
+  async function handleDelete(): Promise<void> {
+    const question = { title: t('account.deleteTitle'), message: t('account.deleteMessage') };
+    if (await confirm({ ...question, confirmLabel: t('account.delete'), destructive: true })) {
+      await deleteAccount();
+      showToast({ message: t('account.deleted') });
+    }
+  }
+
+  return (
+    <>
+      <CommunitySettings />
+      <Section title={t('account.title')}>
+        {account ? (
+          <>
+            <ListRow icon="account-circle" title={account.email} subtitle={t('account.signedIn')} />
+            <ListRow icon="logout" title={t('account.signOut')} onPress={handleSignOut} />
+            <ListRow
+              icon="account-remove-outline"
+              title={t('account.delete')}
+              onPress={handleDelete}
+            />
+          </>
+        ) : (
+          <ListRow
+            icon="login"
+            title={t('signIn.login')}
+            subtitle={t('account.signInHint')}
+            onPress={signIn}
+          />
+        )}
+      </Section>
+    </>
+  );
 }

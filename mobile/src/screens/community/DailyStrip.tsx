@@ -1,3 +1,66 @@
-export default function DailyStrip(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import Section from '../../components/layout/Section';
+import Picture from '../../components/Picture';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { useFormat } from '../../hooks/useFormat';
+import { usePlaces } from '../../hooks/useLog';
+import { useStores } from '../../hooks/useStores';
+import { radius, space } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+
+const TILE = 132;
+
+export default function DailyStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const places = usePlaces();
+  const { card } = usePalette();
+  const { dailyPhotos } = useStores();
+  const photos = useStore(dailyPhotos, state => state.photos);
+  if (photos.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('community.today')}>
+      <FlatList
+        horizontal
+        data={photos}
+        initialNumToRender={4}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.tiles}
+        renderItem={({ item: { key, parkId } }) => {
+          const park = format.name(places.park(parkId));
+          return (
+            <Touchable
+              aria-label={t('community.photoOf', { park })}
+              onPress={() => navigation.navigate('DailyPhotos', { photoKey: key })}
+              style={styles.tile}>
+              <Picture
+                uri={dailyPhotos.uriOf(key, 'thumbnail')}
+                style={[styles.picture, { backgroundColor: card }]}
+              />
+              <Text variant="caption" color="secondary" numberOfLines={1}>
+                {park}
+              </Text>
+            </Touchable>
+          );
+        }}
+      />
+    </Section>
+  );
 }
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.gutter },
+  tiles: { paddingLeft: space.gutter, paddingRight: space.gutter - space.md },
+  tile: { width: TILE, gap: 6, marginRight: space.md },
+  picture: { width: TILE, height: TILE, borderRadius: radius.card },
+});

@@ -17,6 +17,8 @@ export interface AccountStores {
   session: SessionStore;
   dailyPhotos: DailyStore;
   photoSharing: SharingStore;
+  /** Whether the app opens on Sign-in. Someone who already has a log needs no welcome. */
+  isFirstLaunch(): boolean;
   /** Deletes the account and its shared photos from the server. The log and Pro stay. */
   deleteAccount(): Promise<void>;
   /**
@@ -36,6 +38,7 @@ export function createAccount(
   const dailyPhotos = createDailyStore(online);
   const photoSharing = createSharingStore(online);
   keepCatalogFresh(online);
+  const hasLog = (): boolean => core.log.getState().ledger.entries.length > 0;
 
   return {
     stores: {
@@ -43,6 +46,7 @@ export function createAccount(
       session,
       dailyPhotos,
       photoSharing,
+      isFirstLaunch: () => !session.installation.getState().isWelcomed && !hasLog(),
 
       async deleteAccount() {
         const account = session.requireAccount();
@@ -63,8 +67,7 @@ export function createAccount(
     },
 
     start() {
-      // A log that came with the phone's own backup belongs to someone who needs no welcome.
-      if (core.log.getState().ledger.entries.length > 0) {
+      if (hasLog()) {
         void session.markWelcomed();
       }
       return background.start();

@@ -38,13 +38,8 @@ export function createSharingStore(online: Online): SharingStore {
   const stateOf = (): SharingState => ({ statusOf: photo => statusOf(photo) });
   const { setState, ...store } = createStore(stateOf);
   const publish = (): void => setState(stateOf());
-  const book = new ShareBook(online, () => {
-    publish();
-    if (book.withdrawals.size > 0) {
-      sendWithdrawals();
-    }
-  });
-  const uploader = createUploader(online, book, publish);
+  const book = new ShareBook(online, publish);
+  const uploader = createUploader(online, book, { onChange: publish, onGone: queueWithdrawal });
 
   // Whatever the answer, a withdrawal stays until the server has confirmed it.
   const sendWithdrawals = background.add(async () => {
@@ -73,8 +68,12 @@ export function createSharingStore(online: Online): SharingStore {
     }
   }
 
+  function queueWithdrawal(photos: SharedPhoto[]): Promise<void> {
+    return book.withdraw(photos).finally(sendWithdrawals);
+  }
+
   async function withdraw(photos: SharedPhoto[]): Promise<void> {
-    await book.withdraw(photos);
+    await queueWithdrawal(photos);
     // The book has the last word, so a key that could not be cleared misleads nothing here.
     await setRemoteKeys(
       log,
@@ -102,7 +101,7 @@ export function createSharingStore(online: Online): SharingStore {
     return catalog.getState().catalog.parks.some(({ id }) => id === parkId);
   }
 
-  log.beforeDeletingPhotos(photos => book.withdraw(photos));
+  log.beforeDeletingPhotos(queueWithdrawal);
   [session, background.connection].forEach(each => each.subscribe(publish));
   // Restoring a backup can opt out too.
   settings.subscribe((now, before) => {
@@ -136,7 +135,7 @@ export function createSharingStore(online: Online): SharingStore {
       await book.load();
       const last = book.shares.get(photo.id);
       if (last?.state === 'failed' && (last.failure === 'spent' || last.tag !== tag)) {
-        await book.withdraw([photo]);
+        await queueWithdrawal([photo]);
       }
       await book.update(photo.id, share => {
         if (!['private', 'withdrawing', 'failed'].includes(statusOf(photo).state)) {

@@ -6,6 +6,7 @@ import {
   remoteKeyOf,
   type QueuedShare,
   type Share,
+  type SharedPhoto,
   type Wait,
 } from '../../domain/community/shares';
 import type { Account } from '../../domain/community/signIn';
@@ -23,8 +24,14 @@ export interface Uploader {
   waitOf(share: QueuedShare): Wait | null;
 }
 
+interface Listeners {
+  onChange(): void;
+  /** For queued photos that the log no longer holds. */
+  onGone(photos: SharedPhoto[]): Promise<void>;
+}
+
 /** Sends the signed-in account's queued photos, one at a time. */
-export function createUploader(online: Online, book: ShareBook, onChange: () => void): Uploader {
+export function createUploader(online: Online, book: ShareBook, { onChange, onGone }: Listeners): Uploader {
   const { backend, background, session, settings, log, photoFiles, device } = online;
   const pauses = createRecordStore(online, 'uploadPauses', pausesSchema, {});
   let arePausesRead = false;
@@ -59,7 +66,7 @@ export function createUploader(online: Online, book: ShareBook, onChange: () => 
     const visit = log.visit(visitId);
     const photo = visit?.photos.find(({ id }) => id === photoId);
     if (!visit || !photo) {
-      return book.withdraw([{ id: photoId, visitId, sharedRemoteKey: null }]);
+      return onGone([{ id: photoId, visitId, sharedRemoteKey: null }]);
     }
     const image = await device.imageResizer
       .shrink(photoFiles.uriOf(photo), LIMITS.photoLongEdge)

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import { confirm } from '../../components/feedback/confirm';
+import Icon from '../../components/Icon';
+import Text from '../../components/Text';
+import { isDayOver } from '../../domain/visits/lifecycle';
+import type { Photo, Visit } from '../../domain/visits/visit';
+import { useStores } from '../../hooks/useStores';
+import { space } from '../../theme/tokens';
+import { useSignIn } from '../account/useSignIn';
+import { askToAcceptTerms } from './askToAcceptTerms';
+import { SHARE_MARKS, useShareStatus } from './useShareStatus';
+
+interface SharePanelProps {
+  visit: Visit;
+  photo: Photo;
+}
+
+/** Says whether one of the user's photos is shared with the community, and changes that. */
+export default function SharePanel({ visit, photo }: SharePanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { photoSharing, settings } = useStores();
+  const signIn = useSignIn();
+  const status = useShareStatus()(photo);
+  const { state } = status;
+
+  async function queue(): Promise<void> {
+    if (await signIn()) {
+      await photoSharing.setOptIn(true);
+      await photoSharing.share(visit, photo);
+    }
+  }
+
+  async function handleShare(): Promise<void> {
+    const question = { title: t('sharing.shareTitle'), message: t('sharing.shareMessage') };
+    const isWanted = settings.getState().sharePhotosOptIn
+      ? state === 'failed' || (await confirm({ ...question, confirmLabel: t('sharing.confirm') }))
+      : await askToAcceptTerms();
+    if (isWanted) {
+      await queue();
+    }
+  }
+
+  if (state === 'private') {
+    return photoSharing.canShareFrom(visit) ? (
+      <Button kind="outline" icon="earth" label={t('sharing.share')} onPress={handleShare} />
+    ) : (
+      <Text variant="detail" color="secondary" centered>
+        {t('sharing.ownPark')}
+      </Text>
+    );
+  }
+
+  function explanation(): string {
+    switch (status.state) {
+      case 'waiting':
+        return t(`sharing.waits.${status.wait}`);
+      case 'failed':
+        return t(`sharing.failures.${status.failure}`);
+      case 'shared':
+        return t(isDayOver(visit, Date.now()) ? 'sharing.hints.shared' : 'sharing.hints.tomorrow');
+      default:
+        return t(state === 'sending' ? 'sharing.hints.sending' : 'sharing.hints.withdrawing');
+    }
+  }
+
+  return (
+    <Card style={styles.panel}>
+      <View accessible aria-live="polite" style={styles.status}>
+        <View style={styles.line}>
+          <Icon {...SHARE_MARKS[state]} size={18} />
+          <Text variant="strong">{t(`sharing.states.${state}`)}</Text>
+        </View>
+        <Text variant="detail" color="secondary">
+          {explanation()}
+        </Text>
+      </View>
+      {state !== 'withdrawing' && (
+        <View style={styles.line}>
+          <Chip
+            label={t(state === 'shared' ? 'sharing.withdraw' : 'common.cancel')}
+            onPress={() => photoSharing.withdraw(photo)}
+          />
+          {state === 'failed' && (
+            <Button compact label={t('sharing.retry')} onPress={handleShare} />
+          )}
+          {status.state === 'waiting' && status.wait === 'signIn' && (
+            <Button compact label={t('signIn.login')} onPress={signIn} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: space.md,
+  },
+  status: { flexGrow: 1, flexBasis: 180, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});
