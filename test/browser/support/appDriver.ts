@@ -21,6 +21,8 @@ export interface OpenOptions extends PreviewOptions {
   now?: string;
   /** Left out, the location permission is refused. */
   position?: Position;
+  /** Stays on the Sign-in that a first launch shows. Left out, it is skipped. */
+  welcome?: boolean;
 }
 
 function isApi(url: URL): boolean {
@@ -34,7 +36,7 @@ export class AppDriver {
     private readonly devTools: CDPSession,
   ) {}
 
-  async open({ now, position, ...options }: OpenOptions = {}): Promise<void> {
+  async open({ now, position, welcome, ...options }: OpenOptions = {}): Promise<void> {
     await this.devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA });
     if (now) {
       await this.setClock(now);
@@ -45,6 +47,32 @@ export class AppDriver {
     }
     await this.page.goto(`/?${new URLSearchParams(options)}`);
     await this.waitForLaunch();
+    await this.page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+    const skip = this.page.getByRole('button', { name: /^(Skip|スキップ)$/ });
+    if (!welcome && (await skip.isVisible())) {
+      await skip.click();
+      await skip.waitFor({ state: 'hidden' });
+    }
+  }
+
+  /** From Sign-in's landing, in English: signs in with the mailed code, and gives the address. */
+  async signIn(email = `${crypto.randomUUID()}@example.com`): Promise<string> {
+    const signIn = this.page.getByRole('button', { name: 'Sign in', exact: true });
+    const code = this.page.getByRole('textbox', { name: 'Code' });
+    await signIn.click();
+    await this.page.getByRole('textbox', { name: 'Email address' }).fill(email);
+    await this.page.getByRole('button', { name: 'Send code' }).click();
+    await code.waitFor();
+    await code.fill(await this.codeFor(email));
+    await signIn.click();
+    await code.waitFor({ state: 'hidden' });
+    return email;
+  }
+
+  /** The newest sign-in code that was mailed to an address. */
+  async codeFor(address: string): Promise<string> {
+    const [{ text }] = await this.mailTo(address);
+    return /\d{6}/.exec(text)?.[0] ?? '';
   }
 
   /** Kills the app and opens it again. */

@@ -17,7 +17,7 @@ export const account = {
     register: 'Create account',
     skip: 'Skip',
     email: 'Email address',
-    emailHint: 'There’s no password. We’ll mail you a {{digits}}-digit code.',
+    emailHint: 'There’s no password to remember. We’ll mail you a code of {{digits}} digits.',
     emailUse: 'Your address is used only to sign you in, and no one else sees it.',
     badEmail: 'Enter an address like name@example.com.',
     sendCode: 'Send code',
@@ -99,7 +99,8 @@ export const account = {
     agree: 'Agree and turn on',
     share: 'Share with the community',
     shareTitle: 'Share this photo?',
-    shareMessage: 'Other users may see it with the park and the date, from the day after the visit.',
+    shareMessage:
+      'Other users may see it with the park and the date, from the day after the visit.',
     confirm: 'Share photo',
     withdraw: 'Withdraw',
     retry: 'Retry',

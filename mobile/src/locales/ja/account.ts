@@ -15,7 +15,7 @@ export const account: Translation<typeof english> = {
   signIn: {
     headline: 'パークの一日を、\n半券のように残そう。',
     optional: 'アカウントなしで使えます。必要なのは、写真の投稿と購入の復元のときだけです。',
-    noBackup: '記録はこの端末に保存され、アカウントにはバックアップされません。',
+    noBackup: 'アカウントを作っても、記録はバックアップされません。',
     login: 'サインイン',
     register: 'アカウントを作成',
     skip: 'スキップ',
@@ -24,7 +24,7 @@ export const account: Translation<typeof english> = {
     emailUse: 'メールアドレスはサインインにのみ使い、公開されることはありません。',
     badEmail: 'name@example.com の形式で入力してください。',
     sendCode: 'コードを送信',
-    codeTitle: 'メールをご確認ください',
+    codeTitle: '確認コードを入力',
     codeHint: '{{email}} に確認コードを送りました。有効期限は{{minutes}}分です。',
     code: '確認コード',
     badCode: 'メールに記載の6桁の数字を入力してください。',

@@ -38,7 +38,11 @@ export default function Landing({ onChoose, onSkip }: LandingProps): ReactElemen
         </View>
         <View style={[styles.block, styles.actions]}>
           <Button label={t('signIn.login')} onPress={() => onChoose('login')} />
-          <Button kind="outline" label={t('signIn.register')} onPress={() => onChoose('register')} />
+          <Button
+            kind="outline"
+            label={t('signIn.register')}
+            onPress={() => onChoose('register')}
+          />
         </View>
         <Text variant="detail" color="secondary" style={[styles.block, styles.smallPrint]}>
           {`${t('signIn.noBackup')}\n${t('common.unofficial')}`}

@@ -62,9 +62,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
 
   return (
     <Surface tone="dark" style={styles.screen}>
-      <Animated.View
-        aria-hidden={isOpen}
-        style={[StyleSheet.absoluteFill, landingFade]}>
+      <Animated.View aria-hidden={isOpen} style={[StyleSheet.absoluteFill, landingFade]}>
         <Landing onChoose={setIntent} onSkip={() => session.markWelcomed().then(leave)} />
       </Animated.View>
       <View style={styles.centre}>

@@ -64,6 +64,7 @@ export default function SignInStep({
           <Animated.View style={[styles.field, shake]}>
             <TextField
               {...input}
+              {...(form.problem !== null && { invalid: true })}
               control={form.control}
               name="text"
               autoFocus

@@ -35,7 +35,10 @@ export default function SharedPhotosScreen(): ReactElement {
     <Screen>
       <TopBar title={t('sharing.mine')} />
       <FlashList
-        data={sortBy(chosen, [({ state }) => state !== 'failed', ({ state }) => state === 'shared'])}
+        data={sortBy(chosen, [
+          ({ state }) => state !== 'failed',
+          ({ state }) => state === 'shared',
+        ])}
         numColumns={2}
         keyExtractor={({ photo }) => photo.id}
         contentContainerStyle={[styles.list, { paddingBottom: bottom + space.gutter }]}

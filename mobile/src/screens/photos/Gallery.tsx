@@ -70,9 +70,7 @@ export default function Gallery<T>({
           </View>
         ))}
       </Pager>
-      <View style={styles.panel}>
-        {renderPanel(photo)}
-      </View>
+      <View style={styles.panel}>{renderPanel(photo)}</View>
       <View style={[styles.footer, { marginBottom: insets.bottom }]}>
         <IconButton
           icon="chevron-left"

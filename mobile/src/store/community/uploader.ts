@@ -31,7 +31,11 @@ interface Listeners {
 }
 
 /** Sends the signed-in account's queued photos, one at a time. */
-export function createUploader(online: Online, book: ShareBook, { onChange, onGone }: Listeners): Uploader {
+export function createUploader(
+  online: Online,
+  book: ShareBook,
+  { onChange, onGone }: Listeners,
+): Uploader {
   const { backend, background, session, settings, log, photoFiles, device } = online;
   const pauses = createRecordStore(online, 'uploadPauses', pausesSchema, {});
   let arePausesRead = false;
