@@ -49,6 +49,7 @@ export const account = {
     today: 'Today’s photos',
     daily: 'Daily photos',
     dailyHint: 'Other visitors’ photos on Home',
+    open: 'Community photo {{number}}',
     photoOf: 'Photo from {{park}}',
     viewPark: 'View park',
     none: 'No photos to show',

@@ -52,6 +52,7 @@ export const account: Translation<typeof english> = {
     today: '今日のみんなの写真',
     daily: 'みんなの写真',
     dailyHint: 'ホームに日替わりで表示します',
+    open: 'みんなの写真 {{number}}枚目',
     photoOf: '{{park}}の写真',
     viewPark: 'パークを見る',
     none: '表示できる写真がありません',

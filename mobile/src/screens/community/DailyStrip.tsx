@@ -5,21 +5,16 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import Section from '../../components/layout/Section';
 import Picture from '../../components/Picture';
-import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { useFormat } from '../../hooks/useFormat';
-import { usePlaces } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import { radius, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 
-const TILE = 132;
+const TILE = 128;
 
 export default function DailyStrip(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
-  const places = usePlaces();
   const { card } = usePalette();
   const { dailyPhotos } = useStores();
   const photos = useStore(dailyPhotos, state => state.photos);
@@ -36,23 +31,17 @@ export default function DailyStrip(): ReactElement | null {
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.tiles}
-        renderItem={({ item: { key, parkId } }) => {
-          const park = format.name(places.park(parkId));
-          return (
-            <Touchable
-              aria-label={t('community.photoOf', { park })}
-              onPress={() => navigation.navigate('DailyPhotos', { photoKey: key })}
-              style={styles.tile}>
-              <Picture
-                uri={dailyPhotos.uriOf(key, 'thumbnail')}
-                style={[styles.picture, { backgroundColor: card }]}
-              />
-              <Text variant="caption" color="secondary" numberOfLines={1}>
-                {park}
-              </Text>
-            </Touchable>
-          );
-        }}
+        renderItem={({ item: { key }, index }) => (
+          <Touchable
+            aria-label={t('community.open', { number: index + 1 })}
+            onPress={() => navigation.navigate('DailyPhotos', { photoKey: key })}
+            style={styles.tile}>
+            <Picture
+              uri={dailyPhotos.uriOf(key, 'thumbnail')}
+              style={[styles.picture, { backgroundColor: card }]}
+            />
+          </Touchable>
+        )}
       />
     </Section>
   );
@@ -61,6 +50,6 @@ export default function DailyStrip(): ReactElement | null {
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.gutter },
   tiles: { paddingLeft: space.gutter, paddingRight: space.gutter - space.md },
-  tile: { width: TILE, gap: 6, marginRight: space.md },
+  tile: { marginRight: space.md },
   picture: { width: TILE, height: TILE, borderRadius: radius.card },
 });
