@@ -6,7 +6,8 @@ import IconDisc from './IconDisc';
 import Text from './Text';
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** An icon's name, or a drawing. */
+  icon: IconName | ReactElement;
   title: string;
   /** What to do next. */
   hint: string;
@@ -16,7 +17,7 @@ interface EmptyStateProps {
 export default function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.box}>
-      <IconDisc icon={icon} size={72} />
+      {typeof icon === 'string' ? <IconDisc icon={icon} size={72} /> : icon}
       <View style={styles.texts}>
         <Text variant="button" centered>
           {title}

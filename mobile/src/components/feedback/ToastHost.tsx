@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,9 +7,10 @@ import { surfaces } from '../../theme/palette';
 import { radius, space } from '../../theme/tokens';
 import Button from '../Button';
 import Icon from '../Icon';
+import IconButton from '../IconButton';
 import { useTabBarLayout } from '../layout/useTabBarLayout';
 import Text from '../Text';
-import { hideToast, useToast, type Toast } from './toast';
+import { hideToast, useToasts, type Toast } from './toast';
 import { useEntrance } from './useEntrance';
 
 const BRIEF_MS = 3000;
@@ -16,6 +18,7 @@ const LONG_MS = 6000;
 
 function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const { message, isError, action } = toast;
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
   const shown = useEntrance();
@@ -39,7 +42,9 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   // Undo sits under the thumb. An error goes to the top, where no keyboard can hide it.
   const place = isError ? [styles.error, { top: insets.top + space.md }] : { bottom: clearance };
   return (
-    <Animated.View role={isError ? 'alert' : 'status'} style={[styles.toast, place, motion]}>
+    <Animated.View
+      role={isError ? 'alert' : 'status'}
+      style={[styles.toast, place, !action && !isError && styles.inert, motion]}>
       <View style={styles.message}>
         <Icon
           name={isError ? 'alert-circle' : 'check-circle'}
@@ -51,13 +56,18 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
         </Text>
       </View>
       {action && <Button compact label={action.label} onPress={handleAction} />}
+      {isError && (
+        <IconButton icon="close" label={t('common.dismiss')} onPress={() => hideToast(toast)} />
+      )}
     </Animated.View>
   );
 }
 
-export default function ToastHost(): ReactElement | null {
-  const toast = useToast(state => state.toast);
-  return toast && <ToastBar key={toast.message} toast={toast} />;
+export default function ToastHost(): ReactElement {
+  const { notice, error } = useToasts();
+  return (
+    <>{[notice, error].map(toast => toast && <ToastBar key={toast.message} toast={toast} />)}</>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -73,6 +83,7 @@ const styles = StyleSheet.create({
     backgroundColor: surfaces.dark.border,
     boxShadow: '0 4px 12px rgba(0, 0, 0, 0.3)',
   },
+  inert: { pointerEvents: 'none' },
   error: { backgroundColor: surfaces.light.danger, borderRadius: radius.card },
   message: {
     flex: 1,

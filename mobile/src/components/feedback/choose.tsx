@@ -22,7 +22,14 @@ export function choose<T>(title: string, options: Option<T>[]): Promise<T | unde
           subtitle={hint}
           icon={icon}
           highlight={selected ? 'text' : undefined}
-          detail={selected && <Icon name="check" />}
+          detail={
+            selected !== undefined && (
+              <Icon
+                name={selected ? 'check-circle' : 'circle-outline'}
+                color={selected ? 'text' : 'border'}
+              />
+            )
+          }
           onPress={() => close(value)}
         />
       ))}

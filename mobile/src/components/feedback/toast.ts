@@ -8,10 +8,13 @@ export interface Toast {
   action?: { label: string; onPress: () => unknown };
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+/** An error has a place of its own, so that good news about something else never hides it. */
+export const useToasts = create<{ notice?: Toast; error?: Toast }>(() => ({}));
+
+const placeOf = (toast: Toast): 'notice' | 'error' => (toast.isError ? 'error' : 'notice');
 
 export function showToast(toast: Toast): void {
-  useToast.setState({ toast });
+  useToasts.setState({ [placeOf(toast)]: toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
@@ -20,5 +23,6 @@ export function showUndo(message: string, onUndo: () => Promise<void>): void {
 }
 
 export function hideToast(toast: Toast): void {
-  useToast.setState(state => (state.toast === toast ? { toast: null } : state));
+  const place = placeOf(toast);
+  useToasts.setState(state => (state[place] === toast ? { [place]: undefined } : state));
 }

@@ -58,9 +58,10 @@ export function minutesWaited(visit: Visit): number | null {
   return waits.length === 0 ? null : sumBy(waits, minutes => minutes);
 }
 
-/** Null without a recorded exit. */
+/** Between the two times as they are shown, without seconds. Null with no recorded exit. */
 export function minutesInPark({ entryAt, exitAt }: Visit): number | null {
-  return exitAt === null ? null : Math.floor((Date.parse(exitAt) - Date.parse(entryAt)) / MINUTE);
+  const minuteOf = (at: Instant): number => Math.floor(Date.parse(at) / MINUTE);
+  return exitAt === null ? null : minuteOf(exitAt) - minuteOf(entryAt);
 }
 
 /** Each attraction's count in this visit, in the order in which they were first logged. */

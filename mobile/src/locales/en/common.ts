@@ -6,6 +6,7 @@ export const common = {
     cancel: 'Cancel',
     close: 'Close',
     delete: 'Delete',
+    dismiss: 'Dismiss',
     done: 'Done',
     save: 'Save',
     share: 'Share',

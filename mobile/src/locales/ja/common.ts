@@ -9,6 +9,7 @@ export const common: Translation<typeof english> = {
     cancel: 'キャンセル',
     close: '閉じる',
     delete: '削除',
+    dismiss: 'メッセージを消す',
     done: '完了',
     save: '保存',
     share: 'シェア',

@@ -34,7 +34,7 @@ export default function ActiveTicket({ visit }: ActiveTicketProps): ReactElement
   return (
     <Surface tone="light" style={styles.ticket}>
       <Touchable
-        aria-label={`${t('home.openVisit', { park })}, ${summary}`}
+        accessibilityHint={t('home.openVisit')}
         onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
         style={styles.face}>
         <View style={styles.status}>

@@ -8,6 +8,7 @@ import ListRow from '../../components/ListRow';
 import { useStores } from '../../hooks/useStores';
 import { RECENT_VISITS } from '../../store/log/logStore';
 import VisitStub from '../history/VisitStub';
+import ParkSkyline from './ParkSkyline';
 
 function RecentVisits(): ReactElement | null {
   const { t } = useTranslation();
@@ -22,11 +23,7 @@ function RecentVisits(): ReactElement | null {
 
   if (entries.length === 0) {
     return (
-      <EmptyState
-        icon="ticket-confirmation-outline"
-        title={t('home.noVisits')}
-        hint={t('home.noVisitsHint')}
-      />
+      <EmptyState icon={<ParkSkyline />} title={t('home.noVisits')} hint={t('home.noVisitsHint')} />
     );
   }
   return recent.length === 0 ? null : (

@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback/toast';
 import FieldError from '../../components/forms/FieldError';
 import SheetScreen from '../../components/layout/SheetScreen';
+import Text from '../../components/Text';
+import { totalsOf } from '../../domain/progress/totals';
 import { rideInputSchema, within, type RideDraft } from '../../domain/visits/inputs';
 import { plainRide } from '../../domain/visits/records';
 import type { RideLog } from '../../domain/visits/visit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLedger } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import RecordFormFooter from '../visit/RecordFormFooter';
 import { useEditedRecord } from '../visit/useEditedRecord';
@@ -17,6 +20,9 @@ import AttractionPicker from './AttractionPicker';
 import RideFields from './RideFields';
 import { useLogRide } from './useLogRide';
 import { useStartWaiting } from './useStartWaiting';
+
+/** The rows' buttons are explained until this many rides are logged. */
+const HINTED_RIDES = 5;
 
 function draftOf(ride?: RideLog): RideDraft {
   return {
@@ -32,6 +38,7 @@ function draftOf(ride?: RideLog): RideDraft {
 function RideFormScreen({ visit, params }: VisitScreenProps<'RideForm'>): ReactElement {
   const { t } = useTranslation();
   const { timeline } = useStores();
+  const ledger = useLedger();
   const logRide = useLogRide(visit);
   const startWaiting = useStartWaiting(visit);
   const { id, stored } = useEditedRecord(visit.rides, params.rideId);
@@ -67,12 +74,18 @@ function RideFormScreen({ visit, params }: VisitScreenProps<'RideForm'>): ReactE
 
   // The rows' shortcuts would drop the details, so they go once there are any.
   const hasShortcuts = !stored && !hasDetails;
+  const isNewcomer = visit.status === 'active' && totalsOf(ledger).rides < HINTED_RIDES;
   return (
     <SheetScreen
       title={t(stored ? 'rideForm.editTitle' : 'rideForm.title')}
       scrolls={false}
       footer={
         <>
+          {isNewcomer && chosen.value === '' && (
+            <Text variant="detail" color="secondary" centered>
+              {t('rideForm.hint')}
+            </Text>
+          )}
           <FieldError error={fieldState.error?.message} />
           <RecordFormFooter kind="rides" stored={stored} onSave={handleSave} onDeleted={leave} />
         </>
