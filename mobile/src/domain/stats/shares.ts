@@ -1,0 +1,10 @@
+import { sum } from 'es-toolkit';
+
+/** A part's share in whole percent. Only nothing is 0, and only everything is 100. */
+export function shareOf(part: number, parts: readonly number[]): string {
+  const percent = (100 * part) / sum(parts);
+  if (percent > 0 && percent < 1) {
+    return '<1%';
+  }
+  return `${percent > 99 ? Math.floor(percent) : Math.round(percent)}%`;
+}
