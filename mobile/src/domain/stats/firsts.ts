@@ -51,7 +51,9 @@ export function stepsOf(newestFirst: readonly Visit[], credits: Credits, places:
     }
     // The order of the rides matters in few visits, and only those pay for sorting.
     if (hasFirst || totalAfter >= round) {
-      for (const { attractionId: id, count } of [...rides].sort((a, b) => compareText(a.at, b.at))) {
+      for (const { attractionId: id, count } of [...rides].sort((a, b) =>
+        compareText(a.at, b.at),
+      )) {
         if (!ridden.has(id) && places.attraction(id).genre === 'coaster') {
           steps.push({ kind: 'coaster', number: ++coasters, id, visitId, date });
         }

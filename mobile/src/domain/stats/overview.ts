@@ -3,7 +3,7 @@ import { countBy } from 'es-toolkit';
 import { memoByIdentity } from '../memo';
 import type { Places } from '../places/places';
 import { countCoasterCredits, type Credits } from '../progress/credits';
-import type { Ledger } from '../progress/ledger';
+import { entriesByYear, type Ledger } from '../progress/ledger';
 import { totalsOf } from '../progress/totals';
 import { monthOf, type Period } from './period';
 import { byCount, type Counted } from './ranking';
@@ -30,6 +30,11 @@ export const daysByMonth = memoByIdentity(
   (entries: Ledger['entries']): Partial<Record<Period, number>> =>
     countBy(datesOf(entries), monthOf),
 );
+
+/** The latest first. */
+export function yearsVisited(entries: Ledger['entries']): Period[] {
+  return Object.keys(entriesByYear(entries)).reverse();
+}
 
 function rankParks({ entries, parks }: Ledger): Overview['parks'] {
   const ranked = new Map<string, Overview['parks'][number]>();

@@ -33,3 +33,7 @@ export function periodBefore(period: Period): Period {
 export function within<T extends { date: LocalDate }>(period: Period, dated: readonly T[]): T[] {
   return dated.filter(({ date }) => date.startsWith(period));
 }
+
+export function hasAnyIn(period: Period, dated: readonly { date: LocalDate }[]): boolean {
+  return dated.some(({ date }) => date.startsWith(period));
+}

@@ -1,8 +1,6 @@
-import { sum } from 'es-toolkit';
-
 /** A part's share in whole percent. Only nothing is 0, and only everything is 100. */
-export function shareOf(part: number, parts: readonly number[]): string {
-  const percent = (100 * part) / sum(parts);
+export function shareOf(part: number, whole: number): string {
+  const percent = (100 * part) / whole;
   if (percent > 0 && percent < 1) {
     return '<1%';
   }

@@ -1,4 +1,110 @@
 import type { stats as english } from '../en/stats';
 import type { Translation } from '../translation';
 
-export const stats: Translation<typeof english> = {};
+const NO_WAITS = 'ライドに待ち時間を記録すると、平均が表示されます。';
+
+export const stats: Translation<typeof english> = {
+  stats: {
+    period: '期間',
+    allTime: '全期間',
+    yearOrMonth: '年・月で選ぶ',
+    wholeYear: '{{year}}年すべて',
+    days: '来園日数',
+    rides: 'ライド',
+    coasters: 'コースター',
+    emptyTitle: 'チェックインして始めよう',
+    emptyHint: '来園日数やライド回数、乗ったコースターの数がここに積み上がります。',
+    advanced: '詳しい統計',
+    unlock: 'Proで見る',
+    showAll: 'すべて見る',
+    details: '詳細',
+    shareOfVisits: '来園の{{share}}で一緒でした',
+    dayCount_other: '{{count, number}}日',
+    parkCount_other: '{{count, number}}か所',
+    waitCount_other: '記録{{count, number}}件',
+  },
+  completion: {
+    title: '{{place}}の制覇率',
+    titleWorld: '世界の制覇率',
+    rate: '制覇率',
+    scope: 'エリア',
+    world: '世界',
+    prefectures: '都道府県',
+    countries: '海外',
+    remaining: '未訪問のパーク',
+    map: '訪れたパークで塗り分けた日本地図',
+    all: '全パーク制覇',
+    some: '一部を訪問',
+    none: '未訪問',
+    doneTitle: '未訪問のパークはありません',
+    doneHint: '統計でエリアを切り替えて、次のパークを探しましょう。',
+  },
+  statCards: {
+    parks: { title: 'パーク別の来園回数', empty: '訪れたパークがここに並びます。' },
+    genres: { title: 'ジャンル別のライド', empty: 'ライドを記録すると、好みの傾向がわかります。' },
+    attractions: {
+      title: 'よく乗るアトラクション',
+      pitch: '乗車回数ランキング',
+      empty: 'ライドを記録すると、ランキングが表示されます。',
+    },
+    months: {
+      title: '月別の来園日数',
+      pitch: '年ごとのヒートマップ',
+      earlier: 'それ以前の年',
+    },
+    waits: {
+      title: '平均待ち時間',
+      pitch: 'パーク別や時間帯別に',
+      byHour: '時間帯別の平均待ち時間',
+      note_other: '時間帯別・記録{{count, number}}件、合計{{total}}',
+      empty: NO_WAITS,
+    },
+    waitsByPark: { title: 'パーク別の平均待ち時間', empty: NO_WAITS },
+    waitsByAttraction: { title: 'アトラクション別の平均待ち時間', empty: NO_WAITS },
+    distance: {
+      title: '総走行距離',
+      pitch: '乗ったコースの合計',
+      note_other: 'ライド{{count, number}}回のうち、全長がわかる{{known, number}}回の合計',
+    },
+    records: {
+      title: '自己ベスト',
+      pitch: '最速・最高・最長',
+      speedKmh: '最高速度',
+      heightM: '最高部',
+      lengthM: '最長コース',
+      unknown: 'データのあるライドがありません',
+    },
+    seats: {
+      title: '座席',
+      pitch: '前方派？ 後方派？',
+      other: 'その他',
+      note_other: 'ライド{{count, number}}回のうち{{known, number}}回で記録',
+      empty: 'ライドに座席を記録すると、よく座る位置がわかります。',
+    },
+    companions: {
+      title: '同行者',
+      pitch: 'いちばん一緒に行った人',
+      empty: '来園に同行者を追加すると、ランキングが表示されます。',
+    },
+    spending: {
+      title: '食事代',
+      pitch: 'パークグルメの合計',
+      note_other: '食事{{count, number}}回のうち、金額のある{{known, number}}回の合計',
+    },
+    milestones: {
+      title: 'マイルストーン',
+      pitch: '100機種目の記念日も',
+      empty: 'この期間にはありません。全期間に切り替えるとすべて見られます。',
+      first: {
+        park: 'はじめてのパーク',
+        coaster: 'はじめてのコースター',
+        ride: 'はじめてのライド',
+      },
+      nth: {
+        park: '{{number, number}}か所目のパーク',
+        coaster: '{{number, number}}機種目のコースター',
+        ride: '通算{{number, number}}回目のライド',
+      },
+    },
+  },
+};

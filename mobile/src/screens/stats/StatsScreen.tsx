@@ -1,3 +1,113 @@
-export default function StatsScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AdSlot from '../../components/AdSlot';
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import EmptyState from '../../components/EmptyState';
+import { present } from '../../components/feedback/overlays';
+import Figure from '../../components/Figure';
+import IconButton from '../../components/IconButton';
+import Section from '../../components/layout/Section';
+import TabScreen from '../../components/layout/TabScreen';
+import Spinner from '../../components/Spinner';
+import { ALL_TIME, hasAnyIn, type Period } from '../../domain/stats/period';
+import { useFormat } from '../../hooks/useFormat';
+import { useIsPro } from '../../hooks/usePro';
+import { UNKNOWN } from '../../locales/format';
+import { space } from '../../theme/tokens';
+import CompletionCard from './CompletionCard';
+import GenreCard from './GenreCard';
+import PeriodSheet from './PeriodSheet';
+import PrefectureCard from './PrefectureCard';
+import LockedStats from './pro/LockedStats';
+import ProStats from './pro/ProStats';
+import RankingCard from './RankingCard';
+import { usePeriodName } from './usePeriodName';
+import { useStats } from './useStats';
+
+const FIGURES = ['days', 'rides', 'coasters'] as const;
+
+export default function StatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const periodName = usePeriodName();
+  const isPro = useIsPro();
+  const [period, setPeriod] = useState<Period>(ALL_TIME);
+  const { ledger, overview, stats } = useStats(period);
+  const hasVisits = hasAnyIn(period, ledger.entries);
+  const ofAllTime = period === ALL_TIME ? undefined : t('stats.allTime');
+
+  // The period's last visit was deleted or moved.
+  if (!hasVisits && period !== ALL_TIME) {
+    setPeriod(ALL_TIME);
+  }
+
+  async function handlePeriod(): Promise<void> {
+    const chosen = await present<Period>(close => <PeriodSheet period={period} onClose={close} />);
+    setPeriod(chosen ?? period);
+  }
+
+  const controls = (
+    <View style={styles.row}>
+      <Chip
+        label={periodName(period)}
+        aria-label={`${t('stats.period')}: ${periodName(period)}`}
+        trailingIcon="chevron-down"
+        onPress={handlePeriod}
+      />
+      <IconButton
+        icon="share-variant"
+        kind="soft"
+        label={t('common.share')}
+        onPress={() => navigation.navigate('Share', { period })}
+      />
+    </View>
+  );
+
+  return (
+    <TabScreen title={t('tabs.Stats')} accessory={hasVisits && controls}>
+      <View style={styles.row}>
+        {FIGURES.map(name => (
+          <Figure
+            key={name}
+            label={t(`stats.${name}`)}
+            value={overview ? format.number(overview[name]) : UNKNOWN}
+          />
+        ))}
+      </View>
+      {!hasVisits && (
+        <EmptyState icon="chart-bar" title={t('stats.emptyTitle')} hint={t('stats.emptyHint')}>
+          <Button
+            compact
+            label={t('checkIn.action')}
+            onPress={() => navigation.navigate('ParkPicker')}
+          />
+        </EmptyState>
+      )}
+      <CompletionCard ledger={ledger} note={ofAllTime} />
+      {!overview && <Spinner />}
+      {hasVisits && overview && (
+        <>
+          <RankingCard name="parks" stats={overview} period={period} />
+          <GenreCard genres={overview.genres} />
+        </>
+      )}
+      <PrefectureCard ledger={ledger} note={ofAllTime} />
+      {hasVisits && (
+        <Section title={t('stats.advanced')}>
+          {!isPro && <LockedStats />}
+          {isPro &&
+            (stats ? <ProStats stats={stats} ledger={ledger} period={period} /> : <Spinner />)}
+        </Section>
+      )}
+      <AdSlot />
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/tokens';
+import Text from '../Text';
+
+export interface Reading {
+  name: string;
+  value: string;
+}
+
+export function inWords(title: string, readings: Reading[]): string {
+  return `${title}. ${readings.map(({ name, value }) => `${name}: ${value}`).join('; ')}`;
+}
+
+/** The value of the mark that was tapped. */
+export default function Readout({ name, value }: Reading): ReactElement {
+  return (
+    <View accessible role="status" aria-live="polite" style={styles.row}>
+      <Text variant="detail" color="secondary">
+        {name}
+      </Text>
+      <Text variant="label">{value}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});
