@@ -15,6 +15,8 @@ export const explore = {
     parkCount_other: '{{count, number}} parks',
     attractionCount_one: '{{count}} attraction',
     attractionCount_other: '{{count, number}} attractions',
+    closedCount_one: '{{count}} closed',
+    closedCount_other: '{{count, number}} closed',
     noMatch: 'Nothing found',
     noMatchHint:
       'Try a shorter name, in Japanese or English. You can add a park that isn’t listed when you check in.',

@@ -15,7 +15,8 @@ export const explore: Translation<typeof english> = {
     attractions: 'アトラクション',
     clearFilters: '条件をクリア',
     parkCount_other: '{{count, number}}パーク',
-    attractionCount_other: 'アトラクション{{count, number}}件',
+    attractionCount_other: '{{count, number}}件',
+    closedCount_other: '営業終了{{count, number}}件',
     noMatch: '見つかりませんでした',
     noMatchHint:
       '名前の一部やひらがなでも検索できます。一覧にないパークは、チェックインのときに追加できます。',
@@ -75,7 +76,7 @@ export const explore: Translation<typeof english> = {
     lengthM: '全長',
     opened: '開業年',
     rank: '国内{{place}}位',
-    among: '{{among, number}}件中',
+    among: '/ {{among, number}}件',
     rankedAmongOpen: '順位は、数値が分かっている国内・営業中の同ジャンルでの比較です。',
     rankedAmongAll: '順位は、数値が分かっている国内の同ジャンル（営業終了を含む）での比較です。',
     yourRides: '通算回数',

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Icon from '../../components/Icon';
 import { GENRE_ICONS } from '../../components/icons';
 import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
 import { isOwn } from '../../domain/places/ownEntries';
 import type { Attraction, Park } from '../../domain/places/places';
 import { timesRidden } from '../../domain/progress/totals';
@@ -27,21 +29,35 @@ function AttractionRow({ attraction, park, showsPark }: AttractionRowProps): Rea
   const { id, genre, closed } = attraction;
   const count = useStore(log, state => timesRidden(state.ledger, park.id, id));
   const isMarked = useStore(credits, marks => id in marks);
-  const ridden =
-    count > 0 ? t('rideForm.ridden', { count }) : isMarked && t('attraction.riddenBefore');
+  const mark = count === 0 && isMarked && t('attraction.riddenBefore');
   return (
     <ListRow
       icon={GENRE_ICONS[genre]}
       title={format.name(attraction)}
       subtitle={
         showsPark
-          ? format.line(format.name(park), closed && t('common.closed'), ridden)
-          : format.line(ridden, format.figures(attraction), isOwn(id) && t('parkPicker.own'))
+          ? format.line(format.name(park), closed && t('common.closed'), mark)
+          : format.line(mark || format.figures(attraction), isOwn(id) && t('parkPicker.own'))
       }
-      detail={ridden && <Icon name="check-circle" size={20} color="accent" />}
+      detail={
+        (count > 0 || isMarked) && (
+          <View style={styles.ridden}>
+            <Icon name="check-circle" size={20} color="accent" />
+            {count > 0 && (
+              <Text variant="caption" color="accent">
+                {t('rideForm.ridden', { count })}
+              </Text>
+            )}
+          </View>
+        )
+      }
       onPress={() => navigation.navigate('AttractionDetail', { attractionId: id })}
     />
   );
 }
 
 export default memo(AttractionRow);
+
+const styles = StyleSheet.create({
+  ridden: { alignItems: 'flex-end' },
+});

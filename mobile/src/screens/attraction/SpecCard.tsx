@@ -14,20 +14,32 @@ interface SpecCardProps {
   value: string | null;
   unit?: string;
   rank?: Rank | null;
+  /** A small one with no card of its own, for a row of them. */
+  compact?: boolean;
 }
 
-export default function SpecCard({ label, value, unit, rank }: SpecCardProps): ReactElement {
+export default function SpecCard({
+  label,
+  value,
+  unit,
+  rank,
+  compact,
+}: SpecCardProps): ReactElement {
   const { t } = useTranslation();
   const place = rank && t('attraction.rank', { place: rank.place });
   const among = rank && t('attraction.among', { among: rank.among });
   const spoken = [label, value ?? UNKNOWN, value && unit, place, among].filter(Boolean).join(' ');
   return (
-    <Card accessible role="group" aria-label={spoken} style={styles.card}>
+    <Card
+      accessible
+      role="group"
+      aria-label={spoken}
+      style={compact ? styles.compact : styles.card}>
       <Text variant="section" color="secondary">
         {label}
       </Text>
       <View style={styles.line}>
-        <Text variant="title" color={value ? 'text' : 'secondary'}>
+        <Text variant={compact ? 'button' : 'title'} color={value ? 'text' : 'secondary'}>
           {value ?? UNKNOWN}
         </Text>
         {value && unit ? (
@@ -55,6 +67,7 @@ export default function SpecCard({ label, value, unit, rank }: SpecCardProps): R
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', gap: 0, padding: 14 },
+  compact: { gap: 0, padding: 0 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
   rank: { gap: space.sm, paddingTop: space.xs },
 });

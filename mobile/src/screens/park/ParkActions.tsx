@@ -44,8 +44,10 @@ export default function ParkActions({ park }: ParkActionsProps): ReactElement {
   return (
     <View style={[styles.actions, { marginBottom: insets.bottom }]}>
       <Touchable onPress={handleAddPast} style={styles.past}>
-        <Text variant="label">{t('park.addPastVisit')}</Text>
-        <ProLock />
+        <Text variant="label" centered style={styles.label}>
+          {t('park.addPastVisit')}
+        </Text>
+        <ProLock compact />
       </Touchable>
       {(isHere || !park.closed) && (
         <Button
@@ -61,7 +63,6 @@ export default function ParkActions({ park }: ParkActionsProps): ReactElement {
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
     borderTopColor: surfaces.light.card,
   },
   past: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,5 +81,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: surfaces.light.text,
   },
-  enter: { flexGrow: 3 },
+  label: { flexShrink: 1 },
+  enter: { flex: 1, paddingHorizontal: space.sm },
 });

@@ -24,16 +24,14 @@ export default function ParkHeader({ park, lineUp, children }: ParkHeaderProps):
   const format = useFormat();
   const texts = useParkTexts();
   const { visits = 0, rides = 0 } = useLedger().parks[park.id] ?? {};
+  const [mainGenre, ...otherGenres] = park.genreTags.map(texts.genre);
   const coasters = lineUp.ridden.filter(({ genre }) => genre === 'coaster').length;
 
   return (
     <DetailHeader
       top={
         <>
-          <PlaceTitle
-            place={park}
-            kind={format.line(texts.whereabouts(park), ...park.genreTags.map(texts.genre))}
-          />
+          <PlaceTitle place={park} kind={format.line(texts.whereabouts(park), mainGenre)} />
           <ChipRow style={styles.tags}>
             <Tag
               label={park.closed ? texts.closure(park) : t('park.open')}
@@ -43,6 +41,9 @@ export default function ParkHeader({ park, lineUp, children }: ParkHeaderProps):
               label={t(visits > 0 ? 'parkStatus.visited' : 'parkStatus.unvisited')}
               color={visits > 0 ? 'accent' : 'secondary'}
             />
+            {otherGenres.map(genre => (
+              <Tag key={genre} label={genre} color="secondary" />
+            ))}
           </ChipRow>
         </>
       }>

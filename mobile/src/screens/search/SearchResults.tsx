@@ -14,7 +14,9 @@ import {
   type Filters,
   type Hit,
 } from '../../domain/explore/filters';
+import type { Attraction, Park } from '../../domain/places/places';
 import { useExplored } from '../../hooks/useExplored';
+import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../theme/tokens';
 import AttractionRow from '../attraction/AttractionRow';
 import ParkLink from '../park/ParkLink';
@@ -27,7 +29,8 @@ interface SearchResultsProps {
 
 const PAGE = 50;
 
-const keyOf = (hit: Hit): string => (hit.kind === 'park' ? hit.park.id : hit.attraction.id);
+const entryOf = (hit: Hit): Park | Attraction => (hit.kind === 'park' ? hit.park : hit.attraction);
+const keyOf = (hit: Hit): string => entryOf(hit).id;
 
 function renderHit({ item }: { item: Hit }): ReactElement {
   return (
@@ -43,6 +46,7 @@ function renderHit({ item }: { item: Hit }): ReactElement {
 
 function SearchResults({ query, filters, onFilter }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { clearance } = useTabBarLayout();
   const explored = useExplored();
   const list = useRef<FlashListRef<Hit>>(null);
@@ -55,6 +59,9 @@ function SearchResults({ query, filters, onFilter }: SearchResultsProps): ReactE
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query, filters]);
 
   const clear = { label: t('search.clearFilters'), onPress: () => onFilter(NO_FILTERS) };
+  // Told apart, so that the first figure agrees with what a completion says is left.
+  const closed = hits.filter(hit => entryOf(hit).closed).length;
+  const open = hits.length - closed;
   const countKey = hits[0]?.kind === 'park' ? 'search.parkCount' : 'search.attractionCount';
   return (
     <FlashList
@@ -72,7 +79,10 @@ function SearchResults({ query, filters, onFilter }: SearchResultsProps): ReactE
         !query && hits.length > 0 ? (
           <View style={styles.count}>
             <Text role="heading" aria-live="polite" variant="section" color="secondary">
-              {t(countKey, { count: hits.length })}
+              {format.line(
+                open > 0 && t(countKey, { count: open }),
+                closed > 0 && t('search.closedCount', { count: closed }),
+              )}
             </Text>
             <Button kind="plain" compact {...clear} />
           </View>
