@@ -25,7 +25,7 @@ const PLANS: Plan[] = [
 ];
 const DAYS = { month: 30, year: 365 };
 
-function statusOf(receipt: Receipt | null): ProStatus {
+export function statusOf(receipt: Receipt | null): ProStatus {
   if (!receipt?.isOnThisPhone) {
     return FREE;
   }

@@ -2,6 +2,8 @@ import type { Root } from 'react-dom/client';
 import App from '../../mobile/App';
 import { version } from '../../mobile/package.json';
 import type { Device } from '../../mobile/src/device/device';
+import PlaceholderAd from '../ads/PlaceholderAd';
+import { createBrowserBilling } from '../billing/browserBilling';
 import { createBrowserDevice } from './device/browserDevice';
 import { openInstallation } from './device/installation';
 import { imitatePhoneRequests } from './device/requests';
@@ -21,10 +23,18 @@ export async function launchApp(root: Root, options: PreviewOptions): Promise<vo
   const locale = createLocale(options.lang);
   const [installation] = await Promise.all([openInstallation(options.log, locale), loadFonts()]);
   const device = createBrowserDevice(installation, locale);
+  const billing = createBrowserBilling(options.plan);
   window.device = device;
   document.documentElement.lang = locale.languages()[0];
 
   // Benchmarks time the launch from here: a phone does none of the work above.
   performance.mark('launch');
-  root.render(<App device={device} config={{ apiUrl: '/api', version }} />);
+  root.render(
+    <App
+      device={device}
+      config={{ apiUrl: '/api', version }}
+      billing={billing}
+      AdBanner={PlaceholderAd}
+    />,
+  );
 }

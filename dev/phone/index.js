@@ -7,10 +7,14 @@ import App from '../../mobile/App';
 import { name } from '../../mobile/app.json';
 import { version } from '../../mobile/package.json';
 import { createNativeDevice } from '../../mobile/src/device/native/createNativeDevice';
+import PlaceholderAd from '../ads/PlaceholderAd';
+import { createPhoneBilling } from '../billing/phoneBilling';
 
 const props = {
   device: createNativeDevice({ hasAndroidMapsKey: HAS_ANDROID_MAPS_KEY === 'true' }),
   config: { apiUrl: API_URL ?? 'http://localhost:3001', version: `${version}-dev` },
+  billing: createPhoneBilling(),
+  AdBanner: PlaceholderAd,
 };
 
 AppRegistry.registerComponent(name, () => () => createElement(App, props));

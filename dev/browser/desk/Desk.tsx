@@ -24,7 +24,7 @@ export default function Desk({ options }: DeskProps): ReactElement {
           <p>The phone app, in a browser. Esc is the Back button.</p>
         </header>
         <LogSection log={options.log} />
-        <PlanSection plan={options.plan} />
+        <PlanSection />
         <LanguageSection lang={options.lang} />
         <SurroundingsSection />
         <InboxSection />

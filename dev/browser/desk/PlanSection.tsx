@@ -1,14 +1,38 @@
 import type { ReactElement } from 'react';
-import { reopenWith, type PreviewOptions } from '../options';
+import { useStore } from 'zustand';
+import { shop } from '../../billing/browserBilling';
+import type { BillingMode } from '../../billing/localBilling';
+import {
+  receiptFor,
+  subscriptionOf,
+  SUBSCRIPTIONS,
+  type Subscription,
+} from '../../billing/subscriptions';
 import Choice from './Choice';
 
-export default function PlanSection({ plan }: Pick<PreviewOptions, 'plan'>): ReactElement {
+const MODES: Record<BillingMode, string> = {
+  succeed: 'Succeeds',
+  cancelled: 'Cancelled',
+  refused: 'Refused',
+  unreachable: 'Unreachable',
+};
+
+export default function PlanSection(): ReactElement {
+  const { mode, receipt } = useStore(shop);
   return (
-    <Choice
-      label="Plan"
-      choices={{ free: 'Free', pro: 'Pro' }}
-      value={plan ?? 'free'}
-      onChange={value => reopenWith('plan', value)}
-    />
+    <>
+      <Choice
+        label="Plan"
+        choices={SUBSCRIPTIONS}
+        value={subscriptionOf(receipt)}
+        onChange={value => shop.setState({ receipt: receiptFor(value as Subscription) })}
+      />
+      <Choice
+        label="Billing"
+        choices={MODES}
+        value={mode}
+        onChange={value => shop.setState({ mode: value as BillingMode })}
+      />
+    </>
   );
 }

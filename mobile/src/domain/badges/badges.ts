@@ -64,7 +64,7 @@ export const BADGES = [
   { id: 'bulletTrain', conditionType: 'regionComplete', threshold: 10, proOnly: true },
   { id: 'lanternTrail', conditionType: 'regionComplete', threshold: 20, proOnly: true },
   { id: 'blossomFront', conditionType: 'regionComplete', threshold: 30, proOnly: true },
-  { id: 'topOfJapan', conditionType: 'regionComplete', threshold: 40, proOnly: true },
+  { id: 'topOfJapan', conditionType: 'regionComplete', threshold: 47, proOnly: true },
 ] as const satisfies readonly BadgeRule[];
 
 export type Badge = (typeof BADGES)[number];

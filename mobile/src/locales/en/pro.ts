@@ -1,4 +1,5 @@
 export const pro = {
+  ads: { label: 'Advertisement', remove: 'Remove ads' },
   pro: {
     name: 'Hanken Pro',
     short: 'Pro',

@@ -2,6 +2,7 @@ import type { pro as english } from '../en/pro';
 import type { Translation } from '../translation';
 
 export const pro: Translation<typeof english> = {
+  ads: { label: '広告', remove: '広告を非表示' },
   pro: {
     name: 'Hanken Pro',
     short: 'Pro',
