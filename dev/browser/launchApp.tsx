@@ -2,6 +2,7 @@ import type { Root } from 'react-dom/client';
 import App from '../../mobile/App';
 import { version } from '../../mobile/package.json';
 import type { Device } from '../../mobile/src/device/device';
+import { rootNavigation } from '../../mobile/src/navigation/stack';
 import PlaceholderAd from '../ads/PlaceholderAd';
 import { createBrowserBilling } from '../billing/browserBilling';
 import { createBrowserDevice } from './device/browserDevice';
@@ -18,12 +19,22 @@ declare global {
   }
 }
 
+/** React Navigation listens to Back on Android only. As there, every newer handler comes first. */
+function goBack(): boolean {
+  const canGoBack = rootNavigation.isReady() && rootNavigation.canGoBack();
+  if (canGoBack) {
+    rootNavigation.goBack();
+  }
+  return canGoBack;
+}
+
 export async function launchApp(root: Root, options: PreviewOptions): Promise<void> {
   imitatePhoneRequests();
   const locale = createLocale(options.lang);
   const [installation] = await Promise.all([openInstallation(options.log, locale), loadFonts()]);
   const device = createBrowserDevice(installation, locale);
   const billing = createBrowserBilling(options.plan);
+  device.backButton.subscribe(goBack);
   window.device = device;
   document.documentElement.lang = locale.languages()[0];
 
