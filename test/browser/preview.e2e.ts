@@ -48,7 +48,7 @@ test('a captured view is saved from the share sheet as a PNG of the size asked',
   page,
 }) => {
   await app.open();
-  await app.setOffline(true);
+  await page.context().setOffline(true);
   const outcome = page.evaluate(async () => {
     const { viewCapture, cache, shareSheet } = window.device;
     const view = document.body.appendChild(document.createElement('div'));
@@ -66,6 +66,26 @@ test('a captured view is saved from the share sheet as a PNG of the size asked',
     height: 1920,
   });
   expect((await sharp(buffer).stats()).channels[0].min).toBe(255);
+});
+
+test('captured text has the fonts that it has on screen', async ({ app, page }) => {
+  await app.open();
+  await page.context().setOffline(true);
+  const captured = await page.evaluate(async () => {
+    const view = document.body.appendChild(document.createElement('p'));
+    view.textContent = 'Fuji-Q Highland 富士急';
+    view.style.cssText = `position: fixed; inset: 0; margin: 0; width: 380px; height: 60px;
+      background: #fff; font: 30px/60px Geist-Bold`;
+    const uri = await window.device.viewCapture.capture(view, { width: 380, height: 60 });
+    return [...(await (await fetch(uri)).bytes())];
+  });
+  const shown = await page.getByText('Fuji-Q Highland 富士急').screenshot();
+
+  const [a, b] = await Promise.all(
+    [Buffer.from(captured), shown].map(png => sharp(png).greyscale().raw().toBuffer()),
+  );
+  const unlike = a.filter((grey, index) => Math.abs(grey - b[index]) > 128);
+  expect(unlike.length / a.length).toBeLessThan(0.02);
 });
 
 test('the device follows the clock, zone, position and language', async ({ app, page }) => {
@@ -93,6 +113,16 @@ test('the device follows the clock, zone, position and language', async ({ app, 
 test('the location permission is refused unless a position is given', async ({ app, page }) => {
   await app.open();
   expect(await page.evaluate(() => window.device.locator.locate())).toEqual({ status: 'refused' });
+});
+
+test('Escape goes back a screen', async ({ app, page }) => {
+  await app.open({ log: 'newcomer' });
+  const search = page.locator('input');
+  await page.getByRole('button', { name: 'Check in', exact: true }).click();
+  await expect(search).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(search).toBeHidden();
+  await expect(page.getByText('Recent visits')).toBeVisible();
 });
 
 test('each sample has a store of its own, which is seeded once', async ({ app, page }) => {

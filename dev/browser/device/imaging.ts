@@ -1,7 +1,10 @@
-import { domToCanvas } from 'modern-screenshot';
+import { createContext, domToCanvas } from 'modern-screenshot';
 import type { ImageResizer } from '../../../mobile/src/device/images';
 import type { ViewCapture } from '../../../mobile/src/device/views';
+import { embeddedFonts } from '../fonts';
 import { readUri, temporaryUri } from './fileUris';
+
+const REDRAWS = 2;
 
 /** Only the pixels reach the new file, so it has no metadata. */
 async function encode(
@@ -37,7 +40,18 @@ export const viewCapture: ViewCapture = {
     // The size as laid out: a parent's transform may be showing the view smaller.
     const style = getComputedStyle(element);
     const [width, height] = [style.width, style.height].map(parseFloat);
-    const canvas = await domToCanvas(element, { width, height, scale: pixels.width / width });
+    const font = { cssText: await embeddedFonts(element) };
+    const scale = pixels.width / width;
+    const context = await createContext(element, {
+      font,
+      width,
+      height,
+      scale,
+      autoDestruct: true,
+    });
+    // Chromium loads each face of a family only when a drawing needs it, and leaves that text out.
+    context.drawImageCount = REDRAWS;
+    const canvas = await domToCanvas(context);
     return encode(canvas, pixels, { type: 'image/png' });
   },
 };
