@@ -1,7 +1,11 @@
 import 'react-native';
 
-// This project holds both the backend and the app, so React Native's timers would hide Node's.
+// This project joins the backend, the app and the browser, whose globals would hide each other.
 declare global {
   function setTimeout(callback: () => void, ms?: number): NodeJS.Timeout & number;
   function setInterval(callback: () => void, ms?: number): NodeJS.Timeout & number;
+
+  interface FormData {
+    append(name: string, file: { uri: string; name: string; type: string }): void;
+  }
 }
