@@ -32,6 +32,7 @@ jest.mock(
 jest.mock('react-native-pager-view', () => require('../test/doubles/native/views').PagerView);
 jest.mock('react-native-share', () => require('../test/doubles/native/sheets').share);
 jest.mock('react-native-view-shot', () => require('../test/doubles/native/media').viewShot);
+jest.mock('react-native-zip-archive', () => require('../test/doubles/native/zipArchive'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,3 +1,4 @@
+import { fflateArchiver } from '../../dev/zip/fflateArchiver';
 import type { Device } from '../../mobile/src/device/device';
 import type { PickedFile } from '../../mobile/src/device/files';
 import type { PickResult } from '../../mobile/src/device/images';
@@ -74,6 +75,11 @@ export function createTestDevice<T extends Partial<Device> = object>(
     },
     documents: new MemoryFolder('documents', disk),
     cache: new MemoryFolder('cache', disk),
+    diskSpace: {
+      freeBytes: async () => (device.documents.full || device.cache.full ? 0 : Infinity),
+      clearTemporaryFiles: () => device.cache.remove(''),
+    },
+    archiver: { ...fflateArchiver },
     connectivity: {
       subscribe(listener) {
         listener(online);

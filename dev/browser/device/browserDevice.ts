@@ -1,5 +1,6 @@
 import type { Device } from '../../../mobile/src/device/device';
 import type { Locale } from '../../../mobile/src/device/system';
+import { fflateArchiver } from '../../zip/fflateArchiver';
 import { imageResizer, viewCapture } from './imaging';
 import type { Installation } from './installation';
 import MapCanvas from './map/MapCanvas';
@@ -12,6 +13,15 @@ import { openSettings, shareSheet } from './views/systemDialogs';
 export function createBrowserDevice(installation: Installation, locale: Locale): Device {
   return {
     ...installation,
+    diskSpace: {
+      async freeBytes() {
+        // A page that is served to another machine over plain HTTP can't ask.
+        const { quota = Infinity, usage = 0 } = (await navigator.storage?.estimate()) ?? {};
+        return quota - usage;
+      },
+      clearTemporaryFiles: () => installation.cache.remove(''),
+    },
+    archiver: fflateArchiver,
     connectivity,
     lifecycle,
     backButton: createBackButton(),

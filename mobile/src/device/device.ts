@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { Archiver } from './archiver';
+import type { DiskSpace } from './diskSpace';
 import type { DocumentPicker, Folder, ShareSheet } from './files';
 import type { ImageResizer, PhotoPicker } from './images';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -15,6 +17,8 @@ export interface Device {
   documents: Folder;
   /** The system may empty it at any time. */
   cache: Folder;
+  diskSpace: DiskSpace;
+  archiver: Archiver;
   connectivity: Connectivity;
   lifecycle: Lifecycle;
   backButton: BackButton;

@@ -7,6 +7,9 @@ type Encoding = 'utf8' | 'base64';
 
 export const DocumentDirectoryPath = '/app/Documents';
 export const CachesDirectoryPath = '/app/Caches';
+export const TemporaryDirectoryPath = '/app/tmp';
+
+export const getFSInfo = async () => ({ freeSpace: 64e9 });
 
 /** The scheme is dropped, and the rest is not decoded. */
 function load(path: string) {
@@ -44,7 +47,7 @@ export async function readDir(folder: string) {
   requireFolder(folder);
   return everyPath()
     .filter(path => posix.dirname(path) === folder)
-    .map(path => ({ name: posix.basename(path), isFile: () => phone.files.has(path) }));
+    .map(path => ({ path, name: posix.basename(path), isFile: () => phone.files.has(path) }));
 }
 
 export async function read(path: string, length: number, position: number, encoding: Encoding) {

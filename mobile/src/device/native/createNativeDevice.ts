@@ -2,7 +2,9 @@ import { CachesDirectoryPath, DocumentDirectoryPath } from '@dr.pogodin/react-na
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 import type { Device } from '../device';
+import { createArchiver } from './archiver';
 import DateTimePicker from './DateTimePicker';
+import { diskSpace } from './diskSpace';
 import { documentPicker } from './documentPicker';
 import { createFolder } from './folder';
 import { imageResizer } from './imageResizer';
@@ -22,6 +24,8 @@ export function createNativeDevice(build: { hasAndroidMapsKey: boolean }): Devic
     keychain: createKeychain(createAsyncStorage('installation')),
     documents: createFolder(DocumentDirectoryPath),
     cache: createFolder(CachesDirectoryPath),
+    diskSpace,
+    archiver: createArchiver(),
     connectivity: createConnectivity(),
     lifecycle,
     backButton,
