@@ -1,5 +1,18 @@
 export const pro = {
   ads: { label: 'Advertisement', remove: 'Remove ads' },
+  pastVisit: {
+    title: 'Add past visit',
+    parkHint: 'Where did you go? Parks that have closed are here too.',
+    noMatch: 'No park has that name.',
+    changePark: 'Change',
+    rides: 'What you rode',
+    ridesHint: 'Counts, meals and photos can be added after saving.',
+    alreadyLogged: 'Your log already has a visit to this park on this date.',
+    twiceTitle: 'Add a second visit on this date?',
+    saveAndAdd: 'Save and add another',
+    added_one: '{{count}} visit added',
+    added_other: '{{count}} visits added',
+  },
   pro: {
     name: 'Hanken Pro',
     short: 'Pro',

@@ -3,6 +3,18 @@ import type { Translation } from '../translation';
 
 export const pro: Translation<typeof english> = {
   ads: { label: '広告', remove: '広告を非表示' },
+  pastVisit: {
+    title: '過去の来園を追加',
+    parkHint: 'どのパークに行きましたか？閉園したパークも選べます。',
+    noMatch: '一致するパークはありません。',
+    changePark: '変更',
+    rides: '乗ったアトラクション',
+    ridesHint: '回数や食事、写真は、保存したあとに追加できます。',
+    alreadyLogged: 'この日のこのパークは、すでに記録されています。',
+    twiceTitle: '同じ日の来園をもう1件追加しますか？',
+    saveAndAdd: '保存して続けて追加',
+    added_other: '{{count}}件追加しました',
+  },
   pro: {
     name: 'Hanken Pro',
     short: 'Pro',

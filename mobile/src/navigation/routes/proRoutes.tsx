@@ -1,5 +1,12 @@
+import PastVisitScreen from '../../screens/pastVisit/PastVisitScreen';
+import { RISING, Stack } from '../stack';
+
 export type ProParams = {
   PastVisitForm: { parkId?: string };
 };
 
-export const proRoutes = null;
+export const proRoutes = (
+  <>
+    <Stack.Screen name="PastVisitForm" component={PastVisitScreen} options={RISING} />
+  </>
+);

@@ -22,6 +22,7 @@ export default function ParkRow({ park, km, onChoose }: ParkRowProps): ReactElem
       title={format.name(park)}
       subtitle={format.line(
         isOwn(park.id) ? t('parkPicker.own') : format.region(park),
+        park.closed && t('common.closed'),
         count > 0 && t('units.visits', { count }),
       )}
       detail={km !== undefined && <Text variant="label">{`${format.number(km)} km`}</Text>}

@@ -13,6 +13,7 @@ import { entriesByYear, type VisitEntry } from '../../domain/progress/ledger';
 import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/useLog';
 import { space } from '../../theme/tokens';
+import AddPastVisitRow from '../pastVisit/AddPastVisitRow';
 import VisitStub from './VisitStub';
 
 const monthOf = (entry?: VisitEntry): string | undefined => entry?.date.slice(0, 7);
@@ -60,6 +61,11 @@ export default function HistoryScreen(): ReactElement {
             <VisitStub entry={item} />
           </View>
         )}
+        ListHeaderComponent={
+          <View style={styles.item}>
+            <AddPastVisitRow />
+          </View>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="ticket-confirmation-outline"

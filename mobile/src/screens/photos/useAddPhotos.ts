@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { confirm, confirmDiscard } from '../../components/feedback/confirm';
 import { describeError } from '../../components/feedback/reportError';
 import { showToast } from '../../components/feedback/toast';
+import { ProRefusal } from '../../domain/pro/access';
 import type { PhotoFile } from '../../domain/visits/inputs';
+import { useRequirePro } from '../../hooks/usePro';
 import { useStores } from '../../hooks/useStores';
 import { usePickPhotos } from './usePickPhotos';
 
@@ -12,6 +14,7 @@ export function useAddPhotos(visitId: string): () => Promise<void> {
   const { t } = useTranslation();
   const { timeline, photoFiles } = useStores();
   const pickPhotos = usePickPhotos();
+  const requirePro = useRequirePro();
 
   /** A picture from the camera exists nowhere else, so it is given up only when the user says so. */
   async function save(files: PhotoFile[]): Promise<void> {
@@ -19,6 +22,9 @@ export function useAddPhotos(visitId: string): () => Promise<void> {
       await timeline.addPhotos(visitId, files);
       showToast({ message: t('photos.added', { count: files.length }) });
     } catch (error) {
+      if (error instanceof ProRefusal && (await requirePro(error.feature))) {
+        return save(files);
+      }
       const question = {
         title: t('photos.notSaved'),
         message: describeError(error),

@@ -11,6 +11,7 @@ import Touchable from '../../components/Touchable';
 import type { Visit } from '../../domain/visits/visit';
 import { useStores } from '../../hooks/useStores';
 import { useAddPhotos } from '../photos/useAddPhotos';
+import { useGuardedEdit } from './useVisitLock';
 
 interface QuickActionsProps {
   visit: Visit;
@@ -28,6 +29,7 @@ export default function QuickActions({ visit }: QuickActionsProps): ReactElement
   const { visits } = useStores();
   const visitId = visit.id;
   const addPhotos = useAddPhotos(visitId);
+  const guarded = useGuardedEdit(visit);
 
   async function handleCheckOut(): Promise<void> {
     await visits.checkOut(visitId);
@@ -60,7 +62,7 @@ export default function QuickActions({ visit }: QuickActionsProps): ReactElement
   return (
     <View style={styles.row}>
       {actions.map(({ label, icon, onPress }, index) => (
-        <Touchable key={icon} aria-label={label} onPress={onPress} style={styles.action}>
+        <Touchable key={icon} aria-label={label} onPress={guarded(onPress)} style={styles.action}>
           <IconDisc icon={icon} kind={index === 0 ? 'primary' : 'soft'} size={48} />
           <Text variant="caption" centered maxFontSizeMultiplier={1.3}>
             {label}

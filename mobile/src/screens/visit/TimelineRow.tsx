@@ -15,6 +15,7 @@ import { usePlaces } from '../../hooks/useLog';
 import { surfaces } from '../../theme/palette';
 import { size, space } from '../../theme/tokens';
 import PhotoGrid from '../photos/PhotoGrid';
+import { useGuardedEdit } from './useVisitLock';
 
 interface TimelineRowProps {
   visit: Visit;
@@ -44,6 +45,7 @@ export default function TimelineRow({
   const format = useFormat();
   const navigation = useNavigation();
   const places = usePlaces();
+  const guarded = useGuardedEdit(visit);
   const visitId = visit.id;
 
   function describe(): Content {
@@ -116,7 +118,7 @@ export default function TimelineRow({
       </View>
       <View style={styles.body}>
         {onEdit ? (
-          <Touchable onPress={onEdit} style={styles.texts}>
+          <Touchable onPress={guarded(onEdit)} style={styles.texts}>
             {texts}
           </Touchable>
         ) : (

@@ -16,9 +16,11 @@ import { useStores } from '../../hooks/useStores';
 import { surfaces } from '../../theme/palette';
 import { space } from '../../theme/tokens';
 import QueueTimer from '../ride/QueueTimer';
+import LockNotice from './LockNotice';
 import QuickActions from './QuickActions';
 import TimelineRow from './TimelineRow';
 import { useFirstRides } from './useFirstRides';
+import { useGuardedEdit, useIsLocked } from './useVisitLock';
 import VisitHeader from './VisitHeader';
 import { withVisit, type VisitScreenProps } from './withVisit';
 
@@ -30,6 +32,8 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
   const { visits } = useStores();
   const items = useMemo(() => timelineOf(visit), [visit]);
   const firstRides = useFirstRides(visit);
+  const guarded = useGuardedEdit(visit);
+  const isLocked = useIsLocked(visit);
 
   async function handleDelete(): Promise<void> {
     const question = { title: t('visit.deleteTitle'), message: t('visit.deleteMessage') };
@@ -43,7 +47,11 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
   return (
     <Screen>
       <TopBar>
-        <IconButton icon="trash-can-outline" label={t('visit.delete')} onPress={handleDelete} />
+        <IconButton
+          icon="trash-can-outline"
+          label={t('visit.delete')}
+          onPress={guarded(handleDelete)}
+        />
         <IconButton
           icon="share-variant"
           label={t('common.share')}
@@ -74,6 +82,7 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
         />
         <View style={[styles.actions, { marginBottom: insets.bottom }]}>
           {visit.queue && <QueueTimer visit={visit} queue={visit.queue} />}
+          {isLocked && <LockNotice />}
           <QuickActions visit={visit} />
         </View>
       </Surface>

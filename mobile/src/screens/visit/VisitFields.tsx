@@ -14,6 +14,7 @@ import { space } from '../../theme/tokens';
 import CompanionsSheet from './CompanionsSheet';
 import DayNoteSheet from './DayNoteSheet';
 import TimesSheet from './TimesSheet';
+import { useGuardedEdit } from './useVisitLock';
 
 interface VisitFieldsProps {
   visit: Visit;
@@ -24,6 +25,7 @@ export default function VisitFields({ visit }: VisitFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { visits } = useStores();
+  const guarded = useGuardedEdit(visit);
   const { entryAt, exitAt, timeZone, weather, companions } = visit;
   const withoutExit = t(visit.status === 'active' ? 'visit.inProgress' : 'visit.notRecorded');
   const times = `${format.time(entryAt, timeZone)} – ${exitAt ? format.time(exitAt, timeZone) : withoutExit}`;
@@ -54,7 +56,7 @@ export default function VisitFields({ visit }: VisitFieldsProps): ReactElement {
         icon={icon}
         label={value || name}
         aria-label={value ? `${name}: ${value}` : name}
-        onPress={onPress}
+        onPress={guarded(onPress)}
       />
     );
   }

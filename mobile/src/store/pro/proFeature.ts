@@ -2,6 +2,7 @@ import type { AdBanner } from '../../device/ads';
 import type { BillingService } from '../../device/billing';
 import { lockOnChange } from '../../domain/pro/access';
 import type { CoreStores, Feature } from '../coreStores';
+import { createAddPastVisit, type AddPastVisit } from './addPastVisit';
 import { createBadgesStore, type BadgesStore } from './badgesStore';
 import { createProStore, type ProStore } from './proStore';
 
@@ -15,6 +16,7 @@ export interface ProEnvironment {
 export interface ProStores extends Pick<ProEnvironment, 'AdBanner'> {
   pro: ProStore;
   badges: BadgesStore;
+  addPastVisit: AddPastVisit;
 }
 
 export function createPro(core: CoreStores, environment: ProEnvironment): Feature<ProStores> {
@@ -23,7 +25,7 @@ export function createPro(core: CoreStores, environment: ProEnvironment): Featur
   core.log.guardEdits((change, now) => pro.require(lockOnChange(change, now)));
 
   return {
-    stores: { pro, badges, AdBanner: environment.AdBanner },
+    stores: { pro, badges, addPastVisit: createAddPastVisit(core), AdBanner: environment.AdBanner },
 
     open() {
       pro.open();

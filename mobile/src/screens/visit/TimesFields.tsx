@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ChipRow from '../../components/ChipRow';
+import DateTimeChip from '../../components/forms/DateTimeChip';
+import Field from '../../components/forms/Field';
+import IconButton from '../../components/IconButton';
+import ProLock from '../../components/ProLock';
+import Text from '../../components/Text';
+import { localDateOf } from '../../domain/time';
+import { suggestedExit, withEntry, type TimesInput } from '../../domain/visits/times';
+import { LIMITS } from '../../domain/visits/visit';
+import { useStores } from '../../hooks/useStores';
+
+interface TimesFieldsProps {
+  times: TimesInput;
+  /** The park's time zone. */
+  zone: string;
+  errors: FieldErrors<TimesInput>;
+  onChange: (times: TimesInput) => void;
+}
+
+export default function TimesFields({
+  times,
+  zone,
+  errors,
+  onChange,
+}: TimesFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { device } = useStores();
+  const range = { from: LIMITS.firstDate, to: localDateOf(Date.now(), zone) };
+  const handleEntry = (entry: string): void => onChange(withEntry(times, entry));
+  const handleExit = (exit: string | null): void => onChange({ entry: times.entry, exit });
+
+  return (
+    <>
+      <Field label={t('visit.entry')} error={errors.entry?.message}>
+        <ChipRow>
+          <DateTimeChip
+            mode="time"
+            label={t('visit.entryTime')}
+            value={times.entry}
+            onChange={handleEntry}
+          />
+          <DateTimeChip
+            mode="date"
+            range={range}
+            label={t('visit.entryDate')}
+            value={times.entry}
+            onChange={handleEntry}
+          />
+          <ProLock compact />
+        </ChipRow>
+      </Field>
+      <Field label={t('visit.exit')} error={errors.exit?.message}>
+        <ChipRow>
+          <DateTimeChip
+            mode="time"
+            label={t('visit.exitTime')}
+            value={times.exit ?? suggestedExit(times.entry, zone, Date.now())}
+            placeholder={times.exit ? undefined : t('visit.notSet')}
+            onChange={handleExit}
+          />
+          {times.exit && (
+            <>
+              <DateTimeChip
+                mode="date"
+                range={range}
+                label={t('visit.exitDate')}
+                value={times.exit}
+                onChange={handleExit}
+              />
+              <IconButton
+                icon="backspace-outline"
+                label={t('visit.clearExit')}
+                onPress={() => handleExit(null)}
+              />
+            </>
+          )}
+        </ChipRow>
+      </Field>
+      {device.locale.timeZone() !== zone && (
+        <Text variant="detail" color="secondary">
+          {t('visit.parkClock', { zone: zone.replace(/_/g, ' ') })}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { lockOnVisit } from '../../domain/pro/access';
+import type { Visit } from '../../domain/visits/visit';
+import { useIsPro, useRequirePro } from '../../hooks/usePro';
+
+type Action = () => unknown;
+
+export function useIsLocked(visit: Visit): boolean {
+  return !useIsPro() && lockOnVisit(visit, Date.now()) !== null;
+}
+
+/** Puts the Paywall before a way into editing a locked visit, and carries on if Pro is bought. */
+export function useGuardedEdit(visit: Visit): (edit: Action) => Action {
+  const requirePro = useRequirePro();
+  return edit => () => {
+    const lock = lockOnVisit(visit, Date.now());
+    return lock ? requirePro(lock).then(isAllowed => isAllowed && edit()) : edit();
+  };
+}
