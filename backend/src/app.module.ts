@@ -1,13 +1,10 @@
-import { LIMITS } from '@hanken/contract';
-import { Module, RequestMethod, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
-import { json, urlencoded } from 'express';
 import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
 import { CatalogModule } from './catalog/catalog.module';
 import { ApiErrorFilter } from './common/api-error.filter';
 import { ConnectionsService } from './common/connections.service';
-import { loggingModule } from './common/logging';
 import { ValidationPipe } from './common/validation.pipe';
 import { HealthModule } from './health/health.module';
 import { OpenApiModule } from './openapi/openapi.module';
@@ -18,7 +15,6 @@ import { SweepModule } from './sweep/sweep.module';
 
 @Module({
   imports: [
-    loggingModule(),
     PrismaModule,
     HealthModule,
     CatalogModule,
@@ -35,12 +31,4 @@ import { SweepModule } from './sweep/sweep.module';
     { provide: APP_FILTER, useClass: ApiErrorFilter },
   ],
 })
-export class AppModule implements NestModule {
-  /** Here the parsers come after the logger, so a body that they refuse is logged too. */
-  configure(consumer: MiddlewareConsumer): void {
-    const options = { limit: LIMITS.bodyBytes };
-    consumer
-      .apply(json(options), urlencoded(options))
-      .forRoutes({ path: '{*path}', method: RequestMethod.POST });
-  }
-}
+export class AppModule {}

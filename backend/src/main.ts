@@ -6,7 +6,7 @@ async function main(): Promise<void> {
   disableOtherDecoders();
   const app = await startServer();
   app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
-  new Logger('Server').log({ port: Number(new URL(await app.getUrl()).port) }, 'listening');
+  Logger.log({ msg: 'listening', port: Number(new URL(await app.getUrl()).port) });
 }
 
 main().catch((error: Error) => {

@@ -1,10 +1,11 @@
+import { LIMITS, PATHS } from '@hanken/contract';
 import type { INestApplication, Type } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import helmet from 'helmet';
-import { Logger } from 'nestjs-pino';
 import { AppModule } from './app.module';
+import { installLogging } from './common/logging';
 import { OpenApiService } from './openapi/openapi.service';
 import { settingsSchema, type Environment, type Settings } from './settings/settings';
 import { settingsModule } from './settings/settings.module';
@@ -20,8 +21,13 @@ export async function startServer(
   const config = app.get<ConfigService<Settings, true>>(ConfigService);
 
   app.set('trust proxy', config.get('TRUSTED_PROXIES', { infer: true }));
-  // HTTPS is the reverse proxy's job, and the deletion page must also work without one.
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  installLogging(app, config.get('LOG_LEVEL', { infer: true }));
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
+  // Helmet's other headers concern web pages, and there is one. It must also work without HTTPS.
+  const directives = { upgradeInsecureRequests: null };
+  app.use(PATHS.accountDeletionPage, helmet({ contentSecurityPolicy: { directives } }));
+  app.useBodyParser('json', { limit: LIMITS.bodyBytes });
+  app.useBodyParser('urlencoded', { limit: LIMITS.bodyBytes, extended: false });
   app.get(OpenApiService).describe(app);
 
   try {
@@ -33,6 +39,5 @@ export async function startServer(
     await app.close();
     throw error;
   }
-  app.useLogger(app.get(Logger));
   return app;
 }

@@ -27,6 +27,7 @@ describe('the deletion page', () => {
       .get(PATHS.accountDeletionPage)
       .set('Accept-Language', 'ja')
       .expect('Content-Type', 'text/html; charset=utf-8')
+      .expect('Content-Security-Policy', /frame-ancestors 'self'/)
       .expect(200, /アカウントの削除/);
   });
 

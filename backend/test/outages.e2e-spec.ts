@@ -56,13 +56,13 @@ describe('without PostgreSQL', () => {
     expect(await tryEverything(api, user)).toEqual(NONE_WORK);
   });
 
-  it.each(['cut', 'silence'] as const)('survives a %s in mid-upload', async fault => {
+  it.each(['cut', 'silence', 'shutdown'] as const)('survives a %s in mid-upload', async fault => {
     const [user, id] = [await stage.api.signIn(), randomUUID()];
     const { proxy, api } = await serveThroughProxy('DATABASE_URL');
     const hold = await holdWrites(stage.settings.DATABASE_URL, 'Photo');
     const upload = api.upload(user, { id });
     await hold.waiting();
-    proxy[fault]();
+    await (fault === 'shutdown' ? hold.terminateWaiting() : proxy[fault]());
     await hold.release();
     expect(outcome(await upload)).toBe('database_unavailable');
     expect(await stage.prisma.photo.count()).toBe(0);

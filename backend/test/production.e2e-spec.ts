@@ -42,7 +42,9 @@ async function serve() {
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', line => lines.push(line));
   }
-  const { port } = await eventually(() => JSON.parse(lines[0]));
+  const { port } = await eventually(() =>
+    JSON.parse(lines.find(line => line.includes('listening'))!),
+  );
   return { api: new Client(`http://127.0.0.1:${port}`, stage.mail.inbox), child, closed, lines };
 }
 

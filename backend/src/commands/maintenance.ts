@@ -34,7 +34,7 @@ export async function maintain<T>(
   } catch (cause) {
     const advice = 'Check that DATABASE_URL answers, and that `npm run migrate` has been run.';
     throw isDatabaseOutage(cause)
-      ? new Error(`${(cause as Error).message.trim()}\n${advice}`, { cause })
+      ? new Error(`${(cause as Error).message.trim().split('\n').pop()}\n${advice}`, { cause })
       : cause;
   } finally {
     await context.close();

@@ -24,7 +24,7 @@ export class ApiErrorFilter implements ExceptionFilter {
 /** Sets the status and headers for what was thrown, and notes it for the request's log line. */
 export function markFailed(response: Response, thrown: unknown): ApiError {
   const error = toApiError(thrown, response);
-  response.err = error;
+  response.locals.error = error;
   response.status(ERROR_STATUS[error.code]);
   if (error.retryAfterSeconds) {
     response.setHeader('Retry-After', error.retryAfterSeconds);

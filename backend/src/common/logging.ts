@@ -1,48 +1,36 @@
-import type { IncomingMessage, ServerResponse } from 'node:http';
-import type { DynamicModule } from '@nestjs/common';
-import { ConfigService } from '@nestjs/config';
-import { LoggerModule } from 'nestjs-pino';
-import { stdTimeFunctions } from 'pino';
+import type { INestApplication } from '@nestjs/common';
+import type { NextFunction, Request, Response } from 'express';
+import { pino, stdTimeFunctions } from 'pino';
 import type { Settings } from '../settings/settings';
 import type { ApiError } from './api-error';
 
-/** One JSON line a request. It is built from a fixed list of fields, so nothing a user sent is in it. */
-export function loggingModule(): DynamicModule {
-  return LoggerModule.forRootAsync({
-    inject: [ConfigService],
-    useFactory: (config: ConfigService<Settings, true>) => ({
-      pinoHttp: {
-        level: config.get('LOG_LEVEL', { infer: true }),
-        timestamp: stdTimeFunctions.isoTime,
-        quietReqLogger: true,
-        quietResLogger: true,
-        customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-        customSuccessObject: describeRequest,
-        customErrorObject: (request, response, _error, timing: Timing) =>
-          describeRequest(request, response, timing),
-      },
-    }),
+/** One JSON line a request, from a fixed list of fields, so that nothing a user sent is in it. */
+export function installLogging(app: INestApplication, level: Settings['LOG_LEVEL']): void {
+  const logger = pino({ level, timestamp: stdTimeFunctions.isoTime });
+  app.useLogger({
+    // Nest announces each module and route as it starts, in plain strings.
+    log: (entry: unknown) => logger[typeof entry === 'string' ? 'debug' : 'info'](entry),
+    warn: (entry: unknown) => logger.warn(entry),
+    error: (entry: unknown) => logger.error(entry instanceof Error ? describeFault(entry) : entry),
   });
-}
 
-interface Timing {
-  responseTime: number;
-}
-
-function describeRequest(
-  request: IncomingMessage & { route?: { path: string } },
-  response: ServerResponse,
-  { responseTime }: Timing,
-): object {
-  const error = response.err as ApiError | undefined;
-  return {
-    method: request.method,
-    route: request.route?.path,
-    status: response.statusCode,
-    ms: responseTime,
-    error: error?.code,
-    cause: error?.cause ? describeFault(error.cause) : undefined,
-  };
+  app.use((request: Request, response: Response, next: NextFunction) => {
+    const start = performance.now();
+    response.on('close', () => {
+      const error = response.locals.error as ApiError | undefined;
+      const entry = {
+        method: request.method,
+        route: (request.route as { path: string } | undefined)?.path,
+        status: response.headersSent ? response.statusCode : undefined,
+        ms: Math.round(performance.now() - start),
+        error: error?.code,
+        cause: error?.cause ? describeFault(error.cause) : undefined,
+      };
+      const outcome = response.writableFinished ? 'answered' : 'abandoned';
+      logger[response.statusCode >= 500 ? 'error' : 'info'](entry, outcome);
+    });
+    next();
+  });
 }
 
 /** Leaves the message out: those of mail servers and databases quote addresses and values. */

@@ -33,7 +33,8 @@ export class PreparedJson {
     if (answerUnchanged(response, this.etag, 'public')) {
       return;
     }
-    const choice = this.compressed.find(({ encoding }) => response.req.acceptsEncodings(encoding));
+    const accepted = this.compressed.length > 0 ? response.req.acceptsEncodings() : [];
+    const choice = this.compressed.find(({ encoding }) => accepted.includes(encoding));
     if (choice) {
       response.setHeader('Content-Encoding', choice.encoding);
     }

@@ -88,7 +88,7 @@ export class MediaService {
         await this.prisma.looseFile.deleteMany({ where: { file: { in: files } } });
       } while (files.length === PURGE_BATCH);
     } catch (fault) {
-      this.logger.warn({ cause: describeFault(fault) }, 'purge failed');
+      this.logger.warn({ msg: 'purge failed', cause: describeFault(fault) });
     }
   }
 

@@ -8,9 +8,15 @@ import { PrismaService } from '../prisma/prisma.service';
 
 @Injectable()
 export class DailyService {
-  readonly answer = new BrieflyCached(async () =>
-    PreparedJson.from(JSON.stringify(await this.draw(new Date()))),
-  );
+  private last?: { json: string; answer: PreparedJson };
+
+  readonly answer = new BrieflyCached(async () => {
+    const json = JSON.stringify(await this.draw(new Date()));
+    if (this.last?.json !== json) {
+      this.last = { json, answer: await PreparedJson.from(json) };
+    }
+    return this.last.answer;
+  });
 
   constructor(private readonly prisma: PrismaService) {}
 

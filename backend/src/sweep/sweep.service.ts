@@ -24,7 +24,7 @@ export class SweepService {
       await this.prisma.quota.deleteMany(expired);
       await this.media.purge();
     } catch (fault) {
-      this.logger.warn({ cause: describeFault(fault) }, 'sweep failed');
+      this.logger.warn({ msg: 'sweep failed', cause: describeFault(fault) });
     }
   }
 }
