@@ -7,7 +7,7 @@ import { PrismaService } from '../../backend/src/prisma/prisma.service';
 import { PublishingService } from '../../backend/src/publishing/publishing.service';
 import { SCENES } from './pictures/scenes';
 
-/** Publishes the catalog, and shares each drawn scene once, from an account of its own. */
+/** Publishes the catalog, and shares each drawn scene from an account of its own. */
 export async function seed(app: INestApplication): Promise<void> {
   const prisma = app.get(PrismaService);
   const { refusals } = await new PublishingService(prisma).publish(await readCatalog());
@@ -16,12 +16,13 @@ export async function seed(app: INestApplication): Promise<void> {
     return;
   }
 
+  // A database that anyone has used gets no samples.
+  if (await prisma.account.findFirst()) {
+    return;
+  }
   await Promise.all(
     SCENES.map(async ({ parkId, draw }, index) => {
       const email = `${parkId}@samples.example`;
-      if (await prisma.account.findUnique({ where: { email } })) {
-        return;
-      }
       await app.get(UploadsService).accept({
         parkId,
         takenOn: fromNow(-(3 + 2 * index) * DAY_MS)
