@@ -1,3 +1,5 @@
+import { BADGES } from '../../domain/badges/badges';
+
 export const pro = {
   ads: { label: 'Advertisement', remove: 'Remove ads' },
   pastVisit: {
@@ -29,6 +31,45 @@ export const pro = {
       badges: 'Earning this badge needs Pro.',
       noAds: 'Removing ads needs Pro.',
     },
+    benefits: {
+      history: 'Edit any visit, however old',
+      backfill: 'Add past visits and rides, or import them',
+      stats: 'Wait times, a heat map and top attractions',
+      cards: 'Exclusive share cards',
+      themes: '20 theme colors',
+      badges: `All ${BADGES.length} badges`,
+      noAds: 'No ads',
+    },
+    plans: 'Plans',
+    periods: { month: 'Monthly', year: 'Yearly' },
+    per: { month: 'a month', year: 'a year' },
+    saving: '{{percent}}% less',
+    subscribe: 'Subscribe',
+    renewal: {
+      month:
+        '{{price}} now, then every month. It renews automatically unless you cancel in the store at least 24 hours before the month ends.',
+      year: '{{price}} now, then every year. It renews automatically unless you cancel in the store at least 24 hours before the year ends.',
+    },
+    outcomes: {
+      purchased: 'Welcome to Hanken Pro',
+      cancelled: 'The purchase was cancelled. You were not charged.',
+      refused: 'The store refused the purchase. Check your payment method there.',
+    },
+    restore: 'Restore purchases',
+    restored: 'Hanken Pro is restored',
+    nothingToRestore: 'This store account has no active subscription.',
+    subscription: 'Subscription',
+    upgrade: 'Get Hanken Pro',
+    status: {
+      free: 'Past visits, every badge and more',
+      ended: 'Pro has ended. Your log is all here.',
+      active: 'Active',
+      paidUntil: 'Paid until {{date}}',
+      grace: 'The renewal could not be checked. Pro stays on until {{date}}.',
+    },
+    manage:
+      'To change or cancel the plan, open Subscriptions in your App Store or Google Play account. When Pro ends, your visits and badges all stay.',
+    noPlans: 'The store has no plans on offer right now.',
     unavailable: 'Purchases are unavailable in this version of the app.',
     unreachable: 'The store could not be reached. Check your connection and try again.',
   },

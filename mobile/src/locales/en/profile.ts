@@ -1,4 +1,7 @@
+import { notices } from './notices';
+
 export const profile = {
+  notices,
   profile: {
     toNextLevel: '{{xp, number}} XP to level {{level}}',
     settings: 'Settings',

@@ -1,3 +1,4 @@
+import { BADGES } from '../../domain/badges/badges';
 import type { pro as english } from '../en/pro';
 import type { Translation } from '../translation';
 
@@ -31,6 +32,45 @@ export const pro: Translation<typeof english> = {
       badges: 'このバッジの獲得はPro限定です。',
       noAds: '広告の非表示はPro限定です。',
     },
+    benefits: {
+      history: '何年前の記録でも編集できる',
+      backfill: '過去の来園やライドの追加・取り込み',
+      stats: '待ち時間、ヒートマップ、ランキング',
+      cards: 'Pro限定のシェアカード',
+      themes: '20色のテーマカラー',
+      badges: `全${BADGES.length}種のバッジ`,
+      noAds: '広告なし',
+    },
+    plans: 'プラン',
+    periods: { month: '月額プラン', year: '年額プラン' },
+    per: { month: '1か月', year: '1年' },
+    saving: '{{percent}}%お得',
+    subscribe: 'Proに登録する',
+    renewal: {
+      month:
+        '登録時に{{price}}、以降は1か月ごとに同額が請求されます。期間終了の24時間前までにストアで解約しない限り、自動で更新されます。',
+      year: '登録時に{{price}}、以降は1年ごとに同額が請求されます。期間終了の24時間前までにストアで解約しない限り、自動で更新されます。',
+    },
+    outcomes: {
+      purchased: 'Hanken Proへようこそ',
+      cancelled: '購入をキャンセルしました。料金は発生していません。',
+      refused: '購入できませんでした。ストアのお支払い方法をご確認ください。',
+    },
+    restore: '購入を復元',
+    restored: 'Hanken Proを復元しました',
+    nothingToRestore: 'このストアアカウントに有効な登録はありません。',
+    subscription: 'サブスクリプション',
+    upgrade: 'Hanken Proに登録',
+    status: {
+      free: '過去の来園の追加、全バッジなど',
+      ended: 'Proは終了しました。記録はすべて残っています。',
+      active: '利用中',
+      paidUntil: '{{date}}まで有効',
+      grace: '更新を確認できませんでした。{{date}}まではProを利用できます。',
+    },
+    manage:
+      'プランの変更や解約は、App StoreまたはGoogle Playのサブスクリプション設定から行えます。Proが終了しても、記録やバッジはすべて残ります。',
+    noPlans: '現在、ストアで購入できるプランがありません。',
     unavailable: 'このバージョンのアプリでは購入できません。',
     unreachable: 'ストアに接続できませんでした。通信環境を確認して、もう一度お試しください。',
   },

@@ -1,7 +1,9 @@
 import type { profile as english } from '../en/profile';
 import type { Translation } from '../translation';
+import { notices } from './notices';
 
 export const profile: Translation<typeof english> = {
+  notices,
   profile: {
     toNextLevel: 'レベル{{level}}まであと{{xp, number}} XP',
     settings: '設定',

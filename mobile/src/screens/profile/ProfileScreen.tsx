@@ -6,6 +6,7 @@ import Text from '../../components/Text';
 import AccountSection from '../account/AccountSection';
 import BackupRow from '../backup/BackupRow';
 import OwnEntriesRow from '../ownEntries/OwnEntriesRow';
+import SubscriptionSection from '../pro/SubscriptionSection';
 import TransferRows from '../transfer/TransferRows';
 import LanguageRow from './LanguageRow';
 import LevelCard from './LevelCard';
@@ -18,6 +19,7 @@ export default function ProfileScreen(): ReactElement {
       <Section title={t('profile.settings')}>
         <LanguageRow />
       </Section>
+      <SubscriptionSection />
       <AccountSection />
       <Section title={t('profile.yourData')}>
         <BackupRow />

@@ -17,6 +17,7 @@ import { earlierCompanions } from '../../domain/visits/suggestions';
 import type { Visit } from '../../domain/visits/visit';
 import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
+import { useKeptDraft } from './useKeptDraft';
 
 interface CompanionsSheetProps {
   visit: Visit;
@@ -26,10 +27,11 @@ interface CompanionsSheetProps {
 export default function CompanionsSheet({ visit, onClose }: CompanionsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { log, visits } = useStores();
-  const { control, formState, handleSubmit, setValue, watch } = useForm({
+  const { control, formState, getValues, handleSubmit, reset, setValue, watch } = useForm({
     resolver: zodResolver(companionsInputSchema),
     defaultValues: { companions: visit.companions, typed: '' },
   });
+  useKeptDraft(onClose, { getValues, reset });
   const { companions, typed } = watch();
   const earlier = earlierCompanions(useStore(log, log.history), companions, typed);
 

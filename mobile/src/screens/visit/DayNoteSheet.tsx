@@ -8,6 +8,7 @@ import TextField from '../../components/forms/TextField';
 import { dayNoteInputSchema } from '../../domain/visits/inputs';
 import type { Visit } from '../../domain/visits/visit';
 import { useStores } from '../../hooks/useStores';
+import { useKeptDraft } from './useKeptDraft';
 
 interface DayNoteSheetProps {
   visit: Visit;
@@ -17,10 +18,11 @@ interface DayNoteSheetProps {
 export default function DayNoteSheet({ visit, onClose }: DayNoteSheetProps): ReactElement {
   const { t } = useTranslation();
   const { visits } = useStores();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, getValues, handleSubmit, reset } = useForm({
     resolver: zodResolver(dayNoteInputSchema),
     defaultValues: { note: visit.note },
   });
+  useKeptDraft(onClose, { getValues, reset });
   const handleSave = handleSubmit(details => visits.setDetails(visit.id, details).then(onClose));
   return (
     <Sheet

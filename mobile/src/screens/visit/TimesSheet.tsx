@@ -8,6 +8,7 @@ import type { Visit } from '../../domain/visits/visit';
 import { useStores } from '../../hooks/useStores';
 import TimesFields from './TimesFields';
 import { timesResolver } from './timesResolver';
+import { useKeptDraft } from './useKeptDraft';
 
 interface TimesSheetProps {
   visit: Visit;
@@ -17,10 +18,11 @@ interface TimesSheetProps {
 export default function TimesSheet({ visit, onClose }: TimesSheetProps): ReactElement {
   const { t } = useTranslation();
   const { visits } = useStores();
-  const { formState, handleSubmit, reset, watch } = useForm<TimesInput>({
+  const { formState, getValues, handleSubmit, reset, watch } = useForm<TimesInput>({
     defaultValues: timesOf(visit),
     resolver: timesResolver(times => checkTimes(visit, times, Date.now())),
   });
+  useKeptDraft(onClose, { getValues, reset });
   const handleSave = handleSubmit(times => visits.setTimes(visit.id, times).then(onClose));
 
   return (

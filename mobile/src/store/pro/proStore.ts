@@ -26,6 +26,7 @@ export interface ProStore extends ReadonlyStore<ProState> {
   require(feature: ProFeature | null): void;
   /** Asks billing. Never fails: the last answer then stands. */
   check(): Promise<void>;
+  /** Never empty. */
   getPlans(): Promise<Plan[]>;
   purchase(planId: string): Promise<PurchaseResult['outcome']>;
   /** Whether there was a subscription to bring back. */
@@ -103,7 +104,14 @@ export function createProStore(
     ...store,
     check,
     canPurchase: billing !== undefined,
-    getPlans: () => ask(service => service.getPlans()),
+
+    async getPlans() {
+      const plans = await ask(service => service.getPlans());
+      if (plans.length === 0) {
+        throw new Refusal('pro.noPlans');
+      }
+      return plans;
+    },
 
     require(feature) {
       if (feature) {

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { present } from '../../components/feedback/overlays';
+import { openPaywall } from '../../components/feedback/paywall';
+import Sheet from '../../components/feedback/Sheet';
+import Section from '../../components/layout/Section';
+import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
+import { graceEndOf, isOutdated } from '../../domain/pro/status';
+import { localDateOf, type Instant } from '../../domain/time';
+import { useFormat } from '../../hooks/useFormat';
+import { useStores } from '../../hooks/useStores';
+import Benefits from './Benefits';
+import { useRestore } from './useRestore';
+
+export default function SubscriptionSection(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { pro, device } = useStores();
+  const { isPro, answer } = useStore(pro);
+  const restore = useRestore();
+  const dateOf = (at: Instant | number): string =>
+    format.date(localDateOf(at, device.locale.timeZone()), 'short');
+
+  function describe(): string {
+    if (!isPro) {
+      return t(answer.expiresAt ? 'pro.status.ended' : 'pro.status.free');
+    }
+    if (isOutdated(answer, Date.now())) {
+      return t('pro.status.grace', { date: dateOf(graceEndOf(answer)) });
+    }
+    return answer.expiresAt
+      ? t('pro.status.paidUntil', { date: dateOf(answer.expiresAt) })
+      : t('pro.status.active');
+  }
+
+  function handleDetails(): Promise<void> {
+    return present(close => (
+      <Sheet title={t('pro.name')} onClose={close}>
+        <Text variant="strong" color="accent">
+          {describe()}
+        </Text>
+        <Benefits />
+        <Text variant="detail" color="secondary">
+          {t('pro.manage')}
+        </Text>
+      </Sheet>
+    ));
+  }
+
+  return (
+    <Section title={t('pro.subscription')}>
+      <ListRow
+        icon={isPro ? 'check-decagram' : 'star-four-points'}
+        highlight={isPro ? undefined : 'accent'}
+        title={t(isPro ? 'pro.name' : 'pro.upgrade')}
+        subtitle={describe()}
+        onPress={isPro ? handleDetails : () => openPaywall()}
+      />
+      <ListRow icon="restore" title={t('pro.restore')} onPress={restore} />
+    </Section>
+  );
+}
