@@ -1,6 +1,6 @@
 import { headerKey, splitAtHeader } from './header';
-import { toRows } from './sheet';
 
+const toRows = grid => grid.map((cells, index) => ({ number: index + 1, cells }));
 const isKnown = key => ['date', 'park', 'ride'].includes(key);
 
 describe('headerKey', () => {
@@ -15,7 +15,7 @@ describe('headerKey', () => {
 
 describe('splitAtHeader', () => {
   it('passes over a title, even one that looks like a heading', () => {
-    const rows = toRows([['Ride'], [], ['Date', 'Park', 'Rating'], ['2025-05-17', 'Park', '5']]);
+    const rows = toRows([['Ride'], ['Date', 'Park', 'Rating'], ['2025-05-17', 'Park', '5']]);
     expect(splitAtHeader(rows, isKnown)).toEqual({ header: rows[1], body: [rows[2]] });
   });
 

@@ -1,3 +1,5 @@
 export { readDelimited } from './delimited';
 export { headerKey, splitAtHeader, type Table } from './header';
-export { SheetError, type Row, type SheetFault } from './sheet';
+export { readSheets } from './read';
+export { SheetError, type Pace, type Row, type Sheet, type SheetFault } from './sheet';
+export { csvHeader, csvLines, unguard, type Cell } from './write';
