@@ -1,8 +1,13 @@
 import type { CoreStores, Feature } from '../coreStores';
 import type { ProStores } from '../pro/proFeature';
+import { createExportStore, type ExportStore } from './exportStore';
+import { createImportStore, type ImportStore } from './importStore';
 
-export type TransferStores = object;
+export interface TransferStores {
+  importer: ImportStore;
+  exporter: ExportStore;
+}
 
-export function createTransfer(_stores: CoreStores & ProStores): Feature<TransferStores> {
-  return { stores: {} };
+export function createTransfer(stores: CoreStores & ProStores): Feature<TransferStores> {
+  return { stores: { importer: createImportStore(stores), exporter: createExportStore(stores) } };
 }

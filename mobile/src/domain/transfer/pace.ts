@@ -1,0 +1,21 @@
+import type { Pace } from '@hanken/sheets';
+
+/** How many items make a short step. */
+export const STEP = { rows: 100, visits: 10 } as const;
+
+export async function eachInSteps<T>(
+  items: readonly T[],
+  perStep: number,
+  pace: Pace,
+  work: (item: T) => void,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += perStep) {
+    await pace(start / items.length);
+    items.slice(start, start + perStep).forEach(item => work(item));
+  }
+}
+
+/** The pace of one stage, which takes the whole from one fraction to another. */
+export function stage(pace: Pace, from: number, to: number): Pace {
+  return fraction => pace(from + fraction * (to - from));
+}

@@ -1,0 +1,67 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Icon, { type IconName } from '../../components/Icon';
+import { RECORD_ICONS } from '../../components/icons';
+import Screen from '../../components/layout/Screen';
+import TopBar from '../../components/layout/TopBar';
+import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
+import { totalsOf } from '../../domain/progress/totals';
+import { EXPORT_TABLES, type ExportTable } from '../../domain/transfer/exportTables';
+import { useLedger } from '../../hooks/useLog';
+import { useStores } from '../../hooks/useStores';
+import ActionBar from './ActionBar';
+import Page from './Page';
+
+const ICONS: Record<ExportTable, IconName> = {
+  rides: RECORD_ICONS.ride,
+  visits: 'ticket-confirmation',
+  meals: RECORD_ICONS.meal,
+};
+
+export default function ExportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { exporter, credits } = useStores();
+  const ledger = useLedger();
+  const hasCredits = useStore(credits, marked => Object.keys(marked).length > 0);
+  const counts = { ...totalsOf(ledger), visits: ledger.entries.length };
+  useEffect(() => exporter.jobs.cancel, [exporter]);
+
+  return (
+    <Screen>
+      <TopBar title={t('export.title')} />
+      {counts.visits === 0 && !hasCredits ? (
+        <EmptyState icon="table-off" title={t('export.emptyTitle')} hint={t('export.emptyHint')} />
+      ) : (
+        <>
+          <Page>
+            <Text color="secondary">{t('export.intro')}</Text>
+            {EXPORT_TABLES.map(table => (
+              <ListRow
+                key={table}
+                icon={ICONS[table]}
+                title={t(`units.${table}`, { count: counts[table] })}
+                subtitle={t(`export.hints.${table}`)}
+                detail={<Icon name="export-variant" size={20} color="secondary" />}
+                onPress={() => exporter.share([table])}
+              />
+            ))}
+            <Text variant="detail" color="secondary">
+              {t('export.noBackup')}
+            </Text>
+          </Page>
+          <ActionBar jobs={exporter.jobs}>
+            <Button
+              icon="export-variant"
+              label={t('export.all')}
+              onPress={() => exporter.share(EXPORT_TABLES)}
+            />
+          </ActionBar>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Section from '../../components/layout/Section';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useStores } from '../../hooks/useStores';
+import type { Result } from '../../store/transfer/importStore';
+import ActionBar from './ActionBar';
+import ImportTicket from './ImportTicket';
+import RowList from './RowList';
+import UnresolvedItem from './UnresolvedItem';
+import { useUndoImport } from './useUndoImport';
+
+export default function ImportResult({ plan, receipt, unresolved }: Result): ReactElement {
+  const { t } = useTranslation();
+  const { importer } = useStores();
+  const undo = useUndoImport();
+  return (
+    <>
+      <RowList
+        items={unresolved}
+        renderItem={row => <UnresolvedItem {...row} />}
+        header={
+          <>
+            <ImportTicket isDone fileName={receipt.fileName} plan={plan} />
+            {unresolved.length > 0 && <Section title={t('import.tabs.faults')} />}
+          </>
+        }
+      />
+      <ActionBar jobs={importer.jobs}>
+        <Button kind="plain" label={t('import.undo')} onPress={() => undo(receipt)} />
+        <Button label={t('common.done')} onPress={useGoBack()} />
+      </ActionBar>
+    </>
+  );
+}

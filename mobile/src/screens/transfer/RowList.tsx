@@ -1,0 +1,28 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/tokens';
+
+interface RowListProps<T> {
+  header: ReactNode;
+  items: readonly T[];
+  renderItem: (item: T, index: number) => ReactNode;
+}
+
+/** Any number of rows, which scroll with their header. */
+export default function RowList<T>({ header, items, renderItem }: RowListProps<T>): ReactElement {
+  return (
+    <FlashList
+      tabIndex={0}
+      data={items}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<View style={[styles.item, styles.header]}>{header}</View>}
+      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.sm },
+  item: { gap: 10, paddingHorizontal: space.gutter, paddingBottom: 10 },
+});
