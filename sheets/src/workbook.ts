@@ -25,7 +25,7 @@ const worksheetOf = (rows: string): Uint8Array =>
 export async function readWorkbook(bytes: Uint8Array, pace: Pace): Promise<Sheet[]> {
   const files = Object.entries(await unpack(bytes, done => pace(done * UNPACKING_SHARE)));
   const tables = files.filter(([, xml]) => SHEET_DATA.test(xml));
-  if (tables.length === 0) {
+  if (tables.length === 0 || !tables.every(([, xml]) => xml.trimEnd().endsWith('worksheet>'))) {
     throw new SheetError('not-workbook');
   }
   const frame = Object.fromEntries(

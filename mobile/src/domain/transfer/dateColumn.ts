@@ -2,6 +2,7 @@ import type { Pace } from '@hanken/sheets';
 import { compact, memoize } from 'es-toolkit';
 import type { LocalDate } from '../time';
 import { LIMITS } from '../visits/visit';
+import { plain } from './cells';
 import {
   DATE_ORDERS,
   daysOf,
@@ -24,6 +25,13 @@ export interface DateColumn {
   question: DateQuestion | null;
 }
 
+/** `5月17日` follows its year. `5/17` goes before it, which leaves its order open. */
+function withYear(date: string, year: string): string {
+  return date.includes('月') || !/^\d/.test(year)
+    ? `${year} ${date}`
+    : `${date} ${parseInt(year, 10)}`;
+}
+
 /** Gives each row's date in turn. A year or a month may be written only where it changes. */
 function dateJoiner(layout: Layout, read: (day: string) => DateCell): (cells: string[]) => string {
   const [dateAt, yearAt, monthAt, dayAt] = (['date', 'year', 'month', 'day'] as const).map(role =>
@@ -31,24 +39,30 @@ function dateJoiner(layout: Layout, read: (day: string) => DateCell): (cells: st
   );
   let [year, month] = ['', ''];
   return cells => {
-    const [date, day] = [cells[dateAt], cells[dayAt]];
-    year = cells[yearAt] ? `${cells[yearAt]}年` : year;
+    const date = cells[dateAt];
+    year = cells[yearAt] ? cells[yearAt].replace(/(\d)$/, '$1年') : year;
     month = cells[monthAt] || month;
     if (date) {
-      return year && read(splitStamp(date).day) === 'noYear' ? `${year} ${date}` : date;
+      return year && read(splitStamp(date).day) === 'noYear' ? withYear(date, year) : date;
     }
-    return day && month
-      ? compact([year, month, day]).join(' ')
-      : cells[yearAt] || cells[monthAt]
-        ? year
-        : '';
+    if (cells[dayAt] && month) {
+      return compact([year, month, cells[dayAt]]).join(' ');
+    }
+    return cells[yearAt] || cells[monthAt] ? year : '';
   };
+}
+
+/** As in `Date (dd/mm/yyyy)`. */
+function orderInHeading(layout: Layout): DateOrder | undefined {
+  const heading = plain(layout.columns[columnOf(layout, 'date')]?.heading ?? '');
+  const [, ...initials] = /\b([dmy])\1*[./-]([dmy])\2*[./-]([dmy])/.exec(heading) ?? [];
+  return DATE_ORDERS.find(order => order === initials.join(''));
 }
 
 /** Reads a list's dates together, since `17/05/2025` on one row settles `03/04/2025` on another. */
 export async function readDateColumn(
   layout: Layout,
-  chosen: DateOrder | undefined,
+  answer: DateOrder | undefined,
   pace: Pace,
 ): Promise<DateColumn> {
   const cells = new Map<string, DateCell>();
@@ -65,6 +79,7 @@ export async function readDateColumn(
   layout.columns.forEach(({ role, heading }) => role === 'tally' && read(splitStamp(heading).day));
 
   const fitting = fittingOrders([...cells.values()]);
+  const chosen = answer ?? orderInHeading(layout);
   const orders = chosen ? [chosen] : fitting;
   const dated = [...cells].filter(
     (cell): cell is [string, Readings] => typeof cell[1] !== 'string',

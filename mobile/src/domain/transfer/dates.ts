@@ -21,7 +21,7 @@ const TRAILING_TIME =
   /(?:[\sT,]|(?<=[日)）]))\s*((?:午[前後]\s*)?[\d０-９]{1,2}[:：時][^Z+-]*?)\s*(Z|UTC|[+-]\d\d:?\d\d)?$/;
 const LONGEST_DATE = 60;
 const WEEKDAY =
-  /\([月火水木金土日祝・曜]+\)|[月火水木金土日]曜日?|\(?\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\)?/g;
+  /\([月火水木金土日祝・曜]+\)|[月火水木金土日]曜日?| [月火水木金土日]$|\(?\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\)?/g;
 const MONTHS =
   'january february march april may june july august september october november december'.split(
     ' ',
@@ -86,7 +86,7 @@ function readNumbers(text: string, numbers: string[]): DateCell {
       ? certain(dateOf(a, b, c))
       : readings(dateOf(a, b, c), dateOf(c, b, a), dateOf(c, a, b));
   }
-  if (numbers.length > 3) {
+  if (numbers.length > 3 || numbers.some(number => number.length > 2 && !isYear(number))) {
     return 'badDate';
   }
   if (numbers.some(isYear) || text.includes('年')) {
@@ -105,7 +105,7 @@ export function readDate(cell: string): DateCell {
     .replace(ERA, (_, era: string, year: string) => `${ERAS[era[0]] + (Number(year) || 1)}`)
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(
-      /(\d)(st|nd|rd|th|s)\b|\bof\b|^(circa|around|about|ca?\b)|頃|ごろ|[春夏秋冬代?~]/g,
+      /(\d)(st|nd|rd|th|s)\b|\b(of|at)\b|^(circa|around|about|ca?\b)|頃|ごろ|[春夏秋冬代?~]/g,
       '$1',
     )
     .replace(/\b(spring|summer|autumn|fall|winter)\b/, '');

@@ -1,3 +1,4 @@
+import { negate } from 'es-toolkit';
 import type { Visit } from '../visits/visit';
 import { MINUTES_PER_DAY } from './cells';
 import { listedTime } from './clock';
@@ -14,20 +15,26 @@ interface Round {
   keyOf(tally: Tally): string;
 }
 
-const any = (): boolean => true;
-const hasNoWait = ({ waitMin }: Tally): boolean => waitMin === null;
+const hasWait = ({ waitMin }: Tally): boolean => waitMin !== null;
+const hasNoWait = negate(hasWait);
 
-/** The closest pairs go first, so that a vague row never takes the ride that a precise one names. */
-const ROUNDS = [true, false].flatMap((isTimed): Round[] => {
-  const listed = ({ time }: Tally): boolean => (time !== null) === isTimed;
-  const keyOf = ({ attractionId, time }: Tally): string =>
-    isTimed ? `${attractionId} ${(time ?? 0) % MINUTES_PER_DAY}` : attractionId;
-  return [
-    { listed, logged: any, keyOf: tally => `${keyOf(tally)} ${tally.waitMin}` },
-    { listed, logged: hasNoWait, keyOf },
-    { listed: tally => listed(tally) && hasNoWait(tally), logged: any, keyOf },
-  ];
-});
+/**
+ * A vague row must never take the ride that a precise one names. So rows with a time go first, and
+ * a logged ride with no wait, which fits any row, goes last.
+ */
+const ROUNDS = [true, false].flatMap(isTimed =>
+  [
+    [hasWait, hasWait],
+    [hasNoWait, hasWait],
+    [hasNoWait, hasNoWait],
+    [hasWait, hasNoWait],
+  ].map(([listed, logged]): Round => ({
+    listed: tally => (tally.time !== null) === isTimed && listed(tally),
+    logged,
+    keyOf: ({ attractionId, time, waitMin }) =>
+      `${attractionId} ${isTimed && (time ?? 0) % MINUTES_PER_DAY} ${listed === logged && waitMin}`,
+  })),
+);
 
 function pairOff(listed: Tally[], logged: Tally[], round: Round): void {
   const waiting = listed.filter(tally => tally.left > 0 && round.listed(tally));

@@ -1,4 +1,4 @@
-import { splitAtHeader, type Row } from '@hanken/sheets';
+import { splitAtHeader, type Row, type Table } from '@hanken/sheets';
 import { compact, range, uniq } from 'es-toolkit';
 import { readCount, readTime, readWait, saysNothing } from './cells';
 import { readDate, splitStamp } from './dates';
@@ -59,17 +59,22 @@ function roleByHeading(column: Column): Role | undefined {
   return role ?? (isTally(column) ? 'tally' : undefined);
 }
 
+function nameTests(finder: Finder): Record<'isPark' | 'isAttraction', (cell: string) => boolean> {
+  const isWord = (cell: string): boolean => !isCount(cell) && !isTime(cell);
+  return {
+    isPark: cell => isWord(cell) && finder.park(cell).candidates.some(park => isNamed(park, cell)),
+    isAttraction: cell =>
+      isWord(cell) &&
+      finder.attraction(cell, null).candidates.some(ride => isNamed(ride, splitSuffix(cell)[0])),
+  };
+}
+
 /** How to tell each role from values alone. Bare numbers say too little under a heading. */
 function signsOfRoles(finder: Finder, body: Row[]): [Role, (column: Column) => boolean][] {
   const isUnlabelled = (column: Column): boolean =>
     column.heading === '' &&
     !(isNumbering(column) && column.samples.length === Math.min(body.length, SAMPLE.values));
-  const isWord = (cell: string): boolean => !isCount(cell) && !isTime(cell);
-  const isPark = (cell: string): boolean =>
-    isWord(cell) && finder.park(cell).candidates.some(park => isNamed(park, cell));
-  const isAttraction = (cell: string): boolean =>
-    isWord(cell) &&
-    finder.attraction(cell, null).candidates.some(ride => isNamed(ride, splitSuffix(cell)[0]));
+  const { isPark, isAttraction } = nameTests(finder);
   return [
     [
       'date',
@@ -97,26 +102,42 @@ function signsOfRoles(finder: Finder, body: Row[]): [Role, (column: Column) => b
   ];
 }
 
-function findHeader(rows: Row[]): { header: Row | null; body: Row[] } {
+const filled = ({ cells }: Row): number => compact(cells).length;
+
+function findKnownHeader(rows: Row[]): Table | null {
   const table = splitAtHeader(rows, key => Boolean(clearRole(key) ?? vagueRole(key)));
   if (!table) {
-    return { header: null, body: rows };
+    return null;
   }
   // A lone heading may be a title or a word in a row of data, unless it stands as a header would.
-  const filled = ({ cells }: Row): number => compact(cells).length;
-  const above = rows.slice(0, rows.indexOf(table.header));
-  const known = table.header.cells.map(keyOfHeading).map(key => clearRole(key) ?? vagueRole(key));
+  const { header, body } = table;
+  const known = header.cells.map(keyOfHeading).map(key => clearRole(key) ?? vagueRole(key));
   const isHeader =
     compact(known).length > 1 ||
     (!known.includes('ridden') &&
-      above.every(row => filled(row) < Math.max(2, filled(table.header))) &&
-      (filled(table.header) > 1 || filled(table.body[0] ?? table.header) === 1));
-  return isHeader ? table : { header: null, body: rows };
+      rows.slice(0, rows.indexOf(header)).every(row => filled(row) < Math.max(2, filled(header))) &&
+      (filled(header) > 1 || filled(body[0] ?? header) === 1));
+  return isHeader ? table : null;
+}
+
+/** A header in any other words shows by standing, as words alone, over dates or numbers. */
+function findOtherHeader(rows: Row[], finder: Finder): Table | null {
+  const at = rows.findIndex(row => filled(row) > 1);
+  const isFigure = (cell = ''): boolean => /^\d/.test(cell);
+  const { isPark, isAttraction } = nameTests(finder);
+  const isHeader =
+    at >= 0 &&
+    !rows[at].cells.some(
+      cell => isFigure(cell) || isDay(cell) || isPark(cell) || isAttraction(cell),
+    ) &&
+    rows[at].cells.some((cell, index) => cell && isFigure(rows[at + 1]?.cells[index]));
+  return isHeader ? { header: rows[at], body: rows.slice(at + 1) } : null;
 }
 
 /** Finds the header, if there is one, and proposes what each column is. */
 export function proposeLayout(rows: Row[], finder: Finder): Layout {
-  const { header, body } = findHeader(rows);
+  const { header, body } = findKnownHeader(rows) ??
+    findOtherHeader(rows, finder) ?? { header: null, body: rows };
   const top = body.slice(0, SAMPLE.rows);
   const width = Math.max(header?.cells.length ?? 0, ...top.map(({ cells }) => cells.length));
   const columns = range(width).map((index): Column => ({

@@ -3,6 +3,7 @@ import { memoByIdentity } from '../memo';
 import type { Attraction, Park, Places } from '../places/places';
 import { foldText } from '../search/fold';
 import { createMatcher, type Match, type Matcher, type Named } from '../search/matcher';
+import { plain } from './cells';
 
 export interface Finding<T> {
   /** What the name surely means. Null when the user must be asked. */
@@ -44,19 +45,19 @@ export function isNamed(entry: Named, name: string): boolean {
   return entry.name === name || (key !== '' && namesOf(entry).some(other => keyOf(other) === key));
 }
 
+function numberingOf(name: string): string {
+  return /(\d+|\b[ivx]+|\b[a-z])$/.exec(plain(name))?.[0] ?? '';
+}
+
 /** The search also forgives half a name, and `Coaster 2` for `Coaster 1`. An import must not. */
-function isSlipFor(name: string, { item, quality }: Match<Named>): boolean {
-  const key = keyOf(name);
-  const numbering = (text: string): string => text.match(/\d+|\b[IVX]+$|\b[A-Z]$/gi)?.join() ?? '';
-  return (
-    quality !== 'partial' &&
-    key.length >= SHORTEST_GUESS &&
-    namesOf(item).some(
-      other =>
-        Math.abs(keyOf(other).length - key.length) <= 1 &&
-        keyOf(numbering(other.normalize('NFKC'))) === keyOf(numbering(name.normalize('NFKC'))),
-    )
+function isSlipFor(name: string, entry: Named): boolean {
+  const { length } = keyOf(name);
+  const aliases = namesOf(entry).filter(
+    other =>
+      Math.abs(keyOf(other).length - length) <= 1 && numberingOf(other) === numberingOf(name),
   );
+  const alike = createMatcher([{ name: '', nameJa: null, reading: null, aliases }]);
+  return length >= SHORTEST_GUESS && alike.search(name).length > 0;
 }
 
 function only<T>(items: T[]): T | null {
@@ -93,7 +94,7 @@ function findAttraction(
   const matches = suffix ? find(stem) : whole;
   const exact = exactly(matches);
   const isGuess = exact.length === 0;
-  const slips = isParkCertain && isGuess ? matches.filter(match => isSlipFor(stem, match)) : [];
+  const slips = isParkCertain && isGuess ? matches.filter(({ item }) => isSlipFor(stem, item)) : [];
   const match = only(isGuess ? slips.map(({ item }) => item) : exact);
   // A suffix may name another ride, as in `Hollywood Dream (Backdrop)`.
   const isContested =

@@ -23,6 +23,8 @@ export interface PlacedRow extends Pick<
   suffix: string;
 }
 
+const COUNT_SUFFIX = /^.([x×] ?\d+|\d+[x回]).$/;
+
 type Timing = Pick<ListedRide, 'date' | 'time'>;
 
 /** Reads the dates, numbers and texts of rows. A row gives all of its rides or none. */
@@ -63,13 +65,13 @@ export function createRideReader(
   }
 
   /** The date and the count of each ride in the row, as written. */
-  function occasionsOf({ cells, cell, dateText }: PlacedRow): [string, string][] {
+  function occasionsOf({ cells, cell, dateText, suffix }: PlacedRow): [string, string][] {
     if (tallies.length > 0) {
       return tallies
         .filter(({ index }) => countOf(cells[index] ?? '') !== 0)
         .map(({ heading, index }) => [heading, cells[index]]);
     }
-    const mark = isChecklist ? cell('ridden') : '1';
+    const mark = isChecklist ? cell('ridden') : (COUNT_SUFFIX.exec(suffix)?.[1] ?? '1');
     const isUnticked = countOf(mark) === 0 && (mark !== '' || !(cell('count') || cell('date')));
     return isUnticked ? [] : [[dateText, cell('count') || mark || '1']];
   }
