@@ -25,6 +25,7 @@ async function attempt<T>(operation: 'read' | 'write', run: () => Promise<T>): P
 export class Records {
   private readonly inOrder = createSerial();
   private readonly partCounts = new Map<string, number>();
+  private isClosed = false;
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -42,6 +43,9 @@ export class Records {
   /** All or nothing, so keep it within `BATCH_KEYS`. A null value deletes its record. */
   write(records: Record<string, unknown>): Promise<void> {
     return this.inOrder(async () => {
+      if (this.isClosed) {
+        throw new StorageError('write', 'The records are closed');
+      }
       const entries: Record<string, string> = {};
       const unused: string[] = [];
       const counts = new Map<string, number>();
@@ -70,6 +74,23 @@ export class Records {
     const texts = await this.readTexts(keys);
     const copies = keys.map((key, index) => [to + key.slice(from.length), texts[index] ?? '']);
     await attempt('write', () => this.storage.setMany(Object.fromEntries(copies)));
+  }
+
+  /** Refuses every later write, so that work still under way can't put back what is erased. */
+  close(): void {
+    this.isClosed = true;
+  }
+
+  /** Removes every record but those named. */
+  clear(keep: readonly string[]): Promise<void> {
+    return this.inOrder(async () => {
+      const kept = new Set(keep);
+      const keys = await attempt('read', () => this.storage.getAllKeys());
+      const doomed = keys.filter(key => !kept.has(key.split(PART_MARK)[0]));
+      for (const batch of chunk(doomed, BATCH_KEYS)) {
+        await attempt('write', () => this.storage.removeMany(batch));
+      }
+    });
   }
 
   async keys(prefix: string): Promise<string[]> {

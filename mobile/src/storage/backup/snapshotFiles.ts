@@ -1,0 +1,115 @@
+import { orderBy } from 'es-toolkit';
+import type { Manifest } from '../../domain/backup/format';
+import { MEGABYTE } from '../../domain/backup/layout';
+import type { Visit } from '../../domain/visits/visit';
+import { BackupReader, type Files } from './backupReader';
+import { LogWriter, type Heading } from './logWriter';
+import { NoRoom } from './room';
+
+/** The one folder that Android's cloud backup takes: see res/xml in the Android project. */
+const FOLDER = 'snapshots';
+const SLOTS = [`${FOLDER}/a.zip`, `${FOLDER}/b.zip`];
+/** For snapshots that a new phone could not open, out of the way of that phone's own. */
+const STRANDED = 'stranded';
+
+const STAGING = 'snapshot';
+const UNPACKED = 'snapshot-unpacked';
+
+/** Few, so that a tap never waits long behind the writing of one page. */
+const VISITS_PER_PAGE = 20;
+/** Android takes 25 MB from an app, and past that takes nothing at all. */
+const CLOUD_QUOTA = 24 * MEGABYTE;
+
+export interface Snapshot {
+  path: string;
+  manifest: Manifest;
+  reader: BackupReader;
+}
+
+export interface FoundSnapshots {
+  /** Newest first. */
+  snapshots: Snapshot[];
+  unopenedPaths: string[];
+}
+
+export interface Stranded {
+  path: string;
+  uri: string;
+  size: number | null;
+}
+
+/** Two backups without photos, where the system's own backup finds them. They take turns. */
+export class SnapshotFiles {
+  private readonly writer: LogWriter;
+
+  constructor(private readonly files: Files) {
+    this.writer = new LogWriter(files.cache, STAGING, VISITS_PER_PAGE);
+  }
+
+  async exist(): Promise<boolean> {
+    return (await this.files.documents.list(FOLDER)).length > 0;
+  }
+
+  async find(): Promise<FoundSnapshots> {
+    const { documents } = this.files;
+    const snapshots: Snapshot[] = [];
+    const unopenedPaths: string[] = [];
+    for (const [slot, path] of SLOTS.entries()) {
+      if ((await documents.sizeOf(path)) === null) {
+        continue;
+      }
+      try {
+        const zip = { folder: documents, path };
+        const reader = await BackupReader.open(this.files, zip, `${UNPACKED}/${slot}`);
+        snapshots.push({ path, reader, manifest: await reader.readManifest() });
+      } catch (error) {
+        if (error instanceof NoRoom) {
+          throw error;
+        }
+        unopenedPaths.push(path);
+      }
+    }
+    return {
+      snapshots: orderBy(snapshots, [({ manifest }) => manifest.snapshot?.serial], ['desc']),
+      unopenedPaths,
+    };
+  }
+
+  /** Takes the slot that `newestPath` is not in, and gives its path. */
+  async write(history: readonly Visit[], heading: Heading, newestPath?: string): Promise<string> {
+    const { archiver, cache, documents } = this.files;
+    const [path, otherPath] = newestPath === SLOTS[0] ? [...SLOTS].reverse() : SLOTS;
+    const zip = this.writer.file('next.zip');
+    const log = await this.writer.write(history, heading);
+    await cache.remove(zip.path);
+    await archiver.pack(log, zip, { compress: true });
+    await documents.remove(path);
+    await documents.copyIn(cache.uriOf(zip.path), path);
+
+    const sizes = await Promise.all(SLOTS.map(slot => documents.sizeOf(slot)));
+    if ((sizes[0] ?? 0) + (sizes[1] ?? 0) > CLOUD_QUOTA) {
+      await documents.remove(otherPath);
+    }
+    return path;
+  }
+
+  async strand(path: string): Promise<void> {
+    const { documents } = this.files;
+    const aside = path.replace(FOLDER, STRANDED);
+    await documents.remove(aside);
+    await documents.copyIn(documents.uriOf(path), aside);
+    await documents.remove(path);
+  }
+
+  async nextStranded(): Promise<Stranded | null> {
+    const { documents } = this.files;
+    const [name] = await documents.list(STRANDED);
+    const path = `${STRANDED}/${name}`;
+    return name ? { path, uri: documents.uriOf(path), size: await documents.sizeOf(path) } : null;
+  }
+
+  async removeAll(): Promise<void> {
+    await this.files.documents.remove(FOLDER);
+    await this.files.documents.remove(STRANDED);
+  }
+}

@@ -1,0 +1,134 @@
+import { debounce, isEqual } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import type { Unsubscribe } from '../../device/system';
+import { NO_EXTRAS } from '../../domain/backup/format';
+import { stampOf } from '../../domain/backup/stamp';
+import { SECOND, toInstant, type Instant } from '../../domain/time';
+import type { Heading } from '../../storage/backup/logWriter';
+import type { SnapshotFiles, Stranded } from '../../storage/backup/snapshotFiles';
+import { createSerial } from '../../storage/serial';
+import type { ReadonlyStore } from '../recordStore';
+import type { BackupStatusStore } from './backupStatus';
+import { extrasOf, type Logbook } from './extras';
+
+/** Long enough after a launch or a save to be in the way of neither. */
+export const SNAPSHOT_DELAY = 20 * SECOND;
+
+export interface SnapshotState {
+  /** Of the newest snapshot. Null also until `refresh` has run. */
+  takenAt: Instant | null;
+  hasFailed: boolean;
+  /** A snapshot from an earlier phone that this one could not open when it was set up. */
+  stranded: Stranded | null;
+}
+
+export interface SnapshotStore extends ReadonlyStore<SnapshotState> {
+  /** Takes a snapshot, if the log has changed and is whole. Never rejects: see `hasFailed`. */
+  refresh(): Promise<void>;
+  discard(stranded: Stranded): Promise<void>;
+  /** Removes the snapshots, and takes none while `work` runs, nor ever again if it succeeds. */
+  endWith(work: () => Promise<void>): Promise<void>;
+  start(): Unsubscribe;
+}
+
+export function createSnapshotStore(
+  stores: Logbook,
+  status: BackupStatusStore,
+  files: SnapshotFiles,
+): SnapshotStore {
+  const { badges, catalog, credits, device, faults, log, settings } = stores;
+  const { setState, ...store } = createStore<SnapshotState>(() => ({
+    takenAt: null,
+    hasFailed: false,
+    stranded: null,
+  }));
+  const inOrder = createSerial();
+  /** Undefined until the files have been looked at. */
+  let newest: { path: string; manifest: Heading } | null | undefined;
+  /** The log as it was when a snapshot was last known to match it. */
+  let matched: object | undefined;
+  let isEnded = false;
+
+  async function look(): Promise<void> {
+    setState({ stranded: await files.nextStranded() });
+    newest = (await files.find()).snapshots[0] ?? null;
+  }
+
+  async function take(): Promise<void> {
+    if (newest === undefined) {
+      await look();
+    }
+    await log.loadAll();
+    // A snapshot of part of the log would soon have replaced both whole ones.
+    if (Object.keys(faults.getState()).length > 0 || status.getState().isRestoring) {
+      return;
+    }
+    const { ledger } = log.getState();
+    const history = log.history();
+    const extras = extrasOf(stores);
+    const stamp = stampOf(history);
+    const last = newest?.manifest;
+    const isCurrent =
+      (matched ?? ledger) === ledger &&
+      stamp === (last?.snapshot?.stamp ?? stampOf([])) &&
+      isEqual(extras, last?.extras ?? NO_EXTRAS);
+    if (!isCurrent) {
+      const manifest = {
+        createdAt: toInstant(Date.now()),
+        omitted: { records: 0, photos: 0 },
+        snapshot: { serial: (last?.snapshot?.serial ?? 0) + 1, stamp },
+        extras,
+      };
+      newest = { manifest, path: await files.write(history, manifest, newest?.path) };
+    }
+    matched = ledger;
+  }
+
+  const refresh = (): Promise<void> =>
+    inOrder(async () => {
+      if (!isEnded) {
+        const [{ status: outcome }] = await Promise.allSettled([take()]);
+        setState({
+          takenAt: newest?.manifest.createdAt ?? null,
+          hasFailed: outcome === 'rejected',
+        });
+      }
+    });
+
+  return {
+    ...store,
+    refresh,
+
+    async discard({ path }) {
+      await device.documents.remove(path);
+      setState({ stranded: await files.nextStranded() });
+    },
+
+    async endWith(work) {
+      try {
+        await inOrder(async () => {
+          newest = undefined;
+          await files.removeAll();
+          await work();
+          isEnded = true;
+        });
+      } finally {
+        await refresh();
+      }
+    },
+
+    start() {
+      const refreshSoon = debounce(refresh, SNAPSHOT_DELAY);
+      const stops = [
+        ...[log, badges, catalog.own, credits, settings, status].map(each =>
+          each.subscribe(() => refreshSoon()),
+        ),
+        // No timer runs once the app is out of sight, and that is when the system backs it up.
+        device.lifecycle.subscribe(isInSight => (isInSight ? refreshSoon() : void refresh())),
+        refreshSoon.cancel,
+      ];
+      refreshSoon();
+      return () => stops.forEach(stop => stop());
+    },
+  };
+}
