@@ -17,6 +17,8 @@ export const SNAPSHOT_DELAY = 20 * SECOND;
 export interface SnapshotState {
   /** Of the newest snapshot. Null also until `refresh` has run. */
   takenAt: Instant | null;
+  /** A snapshot of part of the log would soon have replaced both whole ones. */
+  isPaused: boolean;
   hasFailed: boolean;
   /** A snapshot from an earlier phone that this one could not open when it was set up. */
   stranded: Stranded | null;
@@ -39,6 +41,7 @@ export function createSnapshotStore(
   const { badges, catalog, credits, device, faults, log, settings } = stores;
   const { setState, ...store } = createStore<SnapshotState>(() => ({
     takenAt: null,
+    isPaused: false,
     hasFailed: false,
     stranded: null,
   }));
@@ -59,8 +62,9 @@ export function createSnapshotStore(
       await look();
     }
     await log.loadAll();
-    // A snapshot of part of the log would soon have replaced both whole ones.
-    if (Object.keys(faults.getState()).length > 0 || status.getState().isRestoring) {
+    const isPaused = Object.keys(faults.getState()).length > 0 || status.getState().isRestoring;
+    setState({ isPaused });
+    if (isPaused) {
       return;
     }
     const { ledger } = log.getState();
