@@ -18,7 +18,8 @@ export const backup: Translation<typeof english> = {
     working: 'バックアップを作成中',
     done: 'バックアップを作成しました',
     gapsTitle: 'バックアップに不足があります',
-    gapRecords_other: '読み込めない記録が{{count, number}}件あり、このファイルからは復元できません。',
+    gapRecords_other:
+      '読み込めない記録が{{count, number}}件あり、このファイルからは復元できません。',
     gapPhotos_other: '写真{{count, number}}枚がこの端末に見つかりません。',
     gapsAdvice: 'それ以外はすべて含まれています。以前のバックアップも残しておいてください。',
     gapsAccept: 'このまま保存',
@@ -102,7 +103,7 @@ export const backup: Translation<typeof english> = {
   erase: {
     action: 'すべてのデータを消去',
     goes: '来園の記録、写真、バッジ、設定と、その自動コピーをこの端末から削除します。',
-    account: '共有した写真は取り下げられ、ログアウトします。',
+    account: '投稿した写真は取り下げられ、サインアウトします。',
     stays: 'バックアップファイル、カメラロール、アカウント、Proの契約は残ります。',
     backUpFirst: '先にバックアップ',
     confirmTitle: 'すべて消去しますか？',
@@ -121,6 +122,7 @@ export const backup: Translation<typeof english> = {
     unsafe: 'フォルダの外を指すパスが含まれているため、このファイルは開けません。',
     tooLarge:
       'サイズが上限を超えています。上限は全体で{{gigabytes}}GB・{{files, number}}ファイル、1ファイル{{fileMegabytes}}MB、記録{{logMegabytes}}MBです。',
-    noRoom: '端末の空き容量があと{{megabytes, number}}MB必要です。空きを増やして再試行してください。',
+    noRoom:
+      '端末の空き容量があと{{megabytes, number}}MB必要です。空きを増やして再試行してください。',
   },
 };

@@ -5,7 +5,7 @@ import { BATCH_KEYS, type Records } from '../records';
 import { StorageError } from '../storageError';
 import { visitKey } from '../visitRecords';
 import { NoRoom } from './room';
-import type { Snapshot, SnapshotFiles } from './snapshotFiles';
+import { tryTwice, type Snapshot, type SnapshotFiles } from './snapshotFiles';
 
 /** The stored records that hold a backup's extras, by their keys. */
 export function extrasAsRecords(extras: Extras): Record<string, unknown> {
@@ -41,7 +41,7 @@ export async function adoptSnapshot(
   await clear();
   for (const snapshot of snapshots) {
     try {
-      await copyIn(records, snapshot);
+      await tryTwice(() => copyIn(records, snapshot));
       break;
     } catch (error) {
       if (error instanceof StorageError || error instanceof NoRoom) {

@@ -1,4 +1,4 @@
-import { chunk, delay, uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 import type { FileRef, Watch } from '../../device/archiver';
 import { parseVisit, type Extras, type Omitted } from '../../domain/backup/format';
 import { layoutOf, MEGABYTE } from '../../domain/backup/layout';
@@ -45,17 +45,7 @@ async function measure(files: FileRef[], watch: Watch): Promise<Sized[]> {
   return sized;
 }
 
-const bytesOf = (files: Sized[]): number => files.reduce((total, { size }) => total + size, 0);
-
-/** A launch checks only a visit's outline, and a restore all of it. */
-async function countUnsound(history: readonly Visit[], watch: Watch): Promise<number> {
-  let count = 0;
-  await eachWatched(chunk(history, VISITS_PER_PAGE), watch, async visits => {
-    count += visits.filter(visit => !parseVisit(visit)).length;
-    await delay(0);
-  });
-  return count;
-}
+const bytesOf = (files: Sized[]): number => sumBy(files, ({ size }) => size);
 
 export async function writeBackup(
   { archiver, cache, diskSpace, documents }: Files,
@@ -63,17 +53,24 @@ export async function writeBackup(
   stage: (name: 'checking' | 'writing' | 'packing') => Watch,
 ): Promise<WrittenBackup> {
   await cache.remove(OUTGOING);
-  const checking = stage('checking');
-  const unsound = await countUnsound(history, checking);
   const paths = uniq(history.flatMap(visit => visit.photos.map(photo => photo.localUri)));
   const photos = await measure(
     paths.map(path => ({ folder: documents, path })),
-    { signal: checking.signal },
+    stage('checking'),
   );
-  const omitted = { records: unreadable + unsound, photos: paths.length - photos.length };
+  const omitted = { records: unreadable, photos: paths.length - photos.length };
 
+  // A launch checks only a visit's outline, and a restore all of it.
+  let unsound = 0;
   const writer = new LogWriter(cache, OUTGOING, VISITS_PER_PAGE);
-  const log = await writer.write(history, { createdAt, omitted, extras }, stage('writing'));
+  const log = await writer.write(
+    history,
+    { createdAt, omitted, extras },
+    {
+      ...stage('writing'),
+      onPage: page => (unsound += page.filter(visit => !parseVisit(visit)).length),
+    },
+  );
   const files = [...(await measure(log, {})), ...photos];
   const entries = files.map(({ path, size }) => ({ path: path.replace(/.*\//, ''), size }));
   // Whatever a restore would refuse is refused here, while the log is still on this phone.
@@ -90,5 +87,5 @@ export async function writeBackup(
   ) {
     throw new StorageError('write', 'The zip lacks some of its files');
   }
-  return { uri: cache.uriOf(zip.path), omitted };
+  return { uri: cache.uriOf(zip.path), omitted: { ...omitted, records: unreadable + unsound } };
 }

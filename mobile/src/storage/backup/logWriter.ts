@@ -23,10 +23,15 @@ export class LogWriter {
   }
 
   /** `history` is newest first. Pages are oldest first, so that a new visit changes only the last. */
-  async write(history: readonly Visit[], heading: Heading, watch: Watch = {}): Promise<FileRef[]> {
+  async write(
+    history: readonly Visit[],
+    heading: Heading,
+    watch: Watch & { onPage?(visits: Visit[]): void } = {},
+  ): Promise<FileRef[]> {
     const pages = chunk([...history].reverse(), this.visitsPerPage);
     const present = new Set(await this.cache.list(this.subfolder));
     await eachWatched(pages, watch, async (page, index) => {
+      watch.onPage?.(page);
       const name = pageName(index);
       const before = present.has(name) ? this.written.get(name) : undefined;
       if (before?.length !== page.length || page.some((visit, at) => visit !== before[at])) {

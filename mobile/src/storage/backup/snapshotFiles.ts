@@ -38,6 +38,11 @@ export interface Stranded {
   size: number | null;
 }
 
+/** One slip of the file system must not pass for a damaged snapshot. */
+export function tryTwice<T>(work: () => Promise<T>): Promise<T> {
+  return work().catch(work);
+}
+
 /** Two backups without photos, where the system's own backup finds them. They take turns. */
 export class SnapshotFiles {
   private readonly writer: LogWriter;
@@ -59,9 +64,7 @@ export class SnapshotFiles {
         continue;
       }
       try {
-        const zip = { folder: documents, path };
-        const reader = await BackupReader.open(this.files, zip, `${UNPACKED}/${slot}`);
-        snapshots.push({ path, reader, manifest: await reader.readManifest() });
+        snapshots.push(await tryTwice(() => this.open(path, `${UNPACKED}/${slot}`)));
       } catch (error) {
         if (error instanceof NoRoom) {
           throw error;
@@ -111,5 +114,11 @@ export class SnapshotFiles {
   async removeAll(): Promise<void> {
     await this.files.documents.remove(FOLDER);
     await this.files.documents.remove(STRANDED);
+  }
+
+  private async open(path: string, subfolder: string): Promise<Snapshot> {
+    const zip = { folder: this.files.documents, path };
+    const reader = await BackupReader.open(this.files, zip, subfolder);
+    return { path, reader, manifest: await reader.readManifest() };
   }
 }

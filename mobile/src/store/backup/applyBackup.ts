@@ -45,7 +45,6 @@ async function restoreVisits(
       ids.push(id);
     }
   }
-  await log.closeOverdue();
   let hasActiveVisit = false;
   await eachWatched(chunk(ids, VISITS_PER_STEP), watch, batch =>
     log.rewrite(batch, (phone, id) => {

@@ -35,7 +35,7 @@ export interface Inspected {
   photoIds: Set<string>;
 }
 
-/** Reads and checks a backup's whole log, and compares it with the phone's. Writes only to the cache. */
+/** Reads and checks a backup's whole log, and compares it with the phone's. */
 export async function inspectBackup(
   stores: Logbook,
   zip: FileRef,
@@ -46,6 +46,7 @@ export async function inspectBackup(
   const reader = await BackupReader.open(device, zip, subfolder);
   const manifest = await reader.readManifest();
   await log.loadAll();
+  await log.closeOverdue();
 
   const { createdAt, extras } = manifest;
   const tally = new RestorePreview(extrasOf(stores), extras);
