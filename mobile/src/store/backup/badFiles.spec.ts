@@ -28,13 +28,13 @@ beforeEach(async () => {
 const editing = edit => () => edited(file, edit);
 
 function withFlippedPhotoByte() {
-  const zip = Buffer.from(edited(file, () => undefined));
+  const zip = Buffer.from(zipOf(filesIn(file)));
   zip[zip.indexOf('the second photo')] += 1;
   return zip;
 }
 
 function claimingToBeHuge() {
-  const zip = Buffer.from(file);
+  const zip = Buffer.from(zipOf(filesIn(file)));
   zip.writeUInt32LE(BACKUP_LIMITS.fileBytes + 1, zip.lastIndexOf('PK\x01\x02') + 24);
   return zip;
 }

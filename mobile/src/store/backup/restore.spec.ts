@@ -1,4 +1,3 @@
-import { v4 as uuid } from 'uuid';
 import { proBilling } from '../../../../test/doubles/testBilling';
 import { launch, setClock } from '../../../../test/support/app';
 import {

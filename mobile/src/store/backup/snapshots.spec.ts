@@ -186,8 +186,9 @@ it('lets the user restore a snapshot that would not open at first', async () => 
   const old = await usedApp();
   await old.snapshots.refresh();
   const device = newPhone(old.device);
-  jest.spyOn(device.archiver, 'list').mockRejectedValueOnce(new Error('EIO'));
+  const list = jest.spyOn(device.archiver, 'list').mockRejectedValue(new Error('EIO'));
   const app = await launch(device);
+  list.mockRestore();
   await app.snapshots.refresh();
   const { stranded } = app.snapshots.getState();
 
