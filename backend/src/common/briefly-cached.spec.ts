@@ -1,4 +1,4 @@
-import { BrieflyCached, FRESH_MS } from './briefly-cached';
+import { BrieflyCached, FRESH_MS, USABLE_MS } from './briefly-cached';
 
 jest.useFakeTimers();
 
@@ -14,6 +14,16 @@ it('shares one load until it is stale', async () => {
   expect(await cached.get()).toBe(1);
   jest.advanceTimersByTime(1);
   expect(await cached.get()).toBe(2);
+});
+
+it.each([
+  [FRESH_MS, [2, 1]],
+  [USABLE_MS, [2, 2]],
+])('after %i ms gives two callers at once loads %j', async (age, loads) => {
+  const cached = counting();
+  await cached.get();
+  jest.advanceTimersByTime(age);
+  expect(await Promise.all([cached.get(), cached.get()])).toEqual(loads);
 });
 
 it('forgets even a load that is still under way', async () => {

@@ -1,25 +1,35 @@
-/** How long one instance can take to notice what another instance, or a command, has changed. */
+/** After this, the next caller loads the value again and waits for it. */
 export const FRESH_MS = 200;
+/** Until this, those who call during that load get the last value, so a busy server never stalls. */
+export const USABLE_MS = 1000;
 
-/** Shares one load among the callers of the next moment. A failed load is not kept. */
+/** Shares one load among the callers of the next moment. A failed load leaves nothing to share. */
 export class BrieflyCached<T> {
-  private entry?: { value: Promise<T>; staleAt: number };
+  private state: { last?: { value: T; at: number }; loading?: Promise<T> } = {};
 
   constructor(private readonly load: () => Promise<T>) {}
 
-  get(): Promise<T> {
-    if (!this.entry || performance.now() >= this.entry.staleAt) {
-      const entry = { value: this.load(), staleAt: Infinity };
-      entry.value.then(
-        () => (entry.staleAt = performance.now() + FRESH_MS),
-        () => (entry.staleAt = 0),
-      );
-      this.entry = entry;
+  get(): T | Promise<T> {
+    const { state } = this;
+    if (state.last && performance.now() - state.last.at < (state.loading ? USABLE_MS : FRESH_MS)) {
+      return state.last.value;
     }
-    return this.entry.value;
+    if (!state.loading) {
+      const settle = (last?: typeof state.last): void => {
+        state.last = last;
+        state.loading = undefined;
+      };
+      state.loading = this.load();
+      state.loading.then(
+        value => settle({ value, at: performance.now() }),
+        () => settle(),
+      );
+    }
+    return state.loading;
   }
 
+  /** A load that is under way settles into the old state, where no one looks. */
   forget(): void {
-    this.entry = undefined;
+    this.state = {};
   }
 }
