@@ -5,9 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { providePaywall } from './src/components/feedback/paywall';
 import RootNavigator from './src/navigation/RootNavigator';
+import CelebrationHost from './src/screens/badges/CelebrationHost';
 import CrashScreen from './src/screens/launch/CrashScreen';
 import Launch from './src/screens/launch/Launch';
 import { presentPaywall } from './src/screens/pro/presentPaywall';
+import AccentProvider from './src/screens/profile/AccentProvider';
 import type { Environment } from './src/store/stores';
 import { surfaces } from './src/theme/palette';
 
@@ -20,7 +22,10 @@ export default function App(environment: Environment): ReactElement {
         <StatusBar barStyle="light-content" />
         <Launch environment={environment}>
           <ErrorBoundary FallbackComponent={CrashScreen}>
-            <RootNavigator />
+            <AccentProvider>
+              <RootNavigator />
+              <CelebrationHost />
+            </AccentProvider>
           </ErrorBoundary>
         </Launch>
       </SafeAreaProvider>

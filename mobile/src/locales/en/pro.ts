@@ -47,8 +47,8 @@ export const pro = {
     subscribe: 'Subscribe',
     renewal: {
       month:
-        '{{price}} now, then every month. It renews automatically unless you cancel in the store at least 24 hours before the month ends.',
-      year: '{{price}} now, then every year. It renews automatically unless you cancel in the store at least 24 hours before the year ends.',
+        '{{price}} now, then every month. It renews automatically unless you cancel in the store at least 24 hours ahead.',
+      year: '{{price}} now, then every year. It renews automatically unless you cancel in the store at least 24 hours ahead.',
     },
     outcomes: {
       purchased: 'Welcome to Hanken Pro',

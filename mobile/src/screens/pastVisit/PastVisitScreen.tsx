@@ -1,8 +1,7 @@
-import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import Button from '../../components/Button';
 import { confirm } from '../../components/feedback/confirm';
@@ -17,6 +16,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLedger, usePlaces } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/params';
+import { space } from '../../theme/tokens';
 import ParkSearch from '../checkIn/ParkSearch';
 import TimesFields from '../visit/TimesFields';
 import { timesResolver } from '../visit/timesResolver';
@@ -43,7 +43,7 @@ export default function PastVisitScreen({
     resolver: timesResolver(times => checkPastVisit(park, times, Date.now())),
   });
   const draft = watch();
-  const isDirty = !isEqual(draft, formState.defaultValues);
+  const { errors, isDirty } = formState;
   const leave = useLeaveGuard(isDirty);
   const date = datePart(draft.entry);
 
@@ -97,52 +97,55 @@ export default function PastVisitScreen({
     );
   }
   return (
-    // The key scrolls the next visit's form back to its top.
     <SheetScreen
-      key={visitId}
       title={t('pastVisit.title')}
+      scrolls={false}
       footer={
-        <>
-          <Button label={t('common.save')} onPress={handleSave} />
+        <View style={styles.buttons}>
           <Button
-            compact
-            kind="plain"
-            icon="plus"
+            kind="outline"
             label={t('pastVisit.saveAndAdd')}
             onPress={handleSaveAndAdd}
+            style={styles.another}
           />
-        </>
+          <Button label={t('common.save')} onPress={handleSave} style={styles.save} />
+        </View>
       }>
-      {added.length > 0 && (
+      {/* The key starts the next visit's form at its top. */}
+      <ScrollView key={visitId} contentContainerStyle={styles.form}>
+        {added.length > 0 && (
+          <ListRow
+            icon="check-circle"
+            highlight="accent"
+            title={t('pastVisit.added', { count: added.length })}
+            subtitle={added[0]}
+          />
+        )}
         <ListRow
-          icon="check-circle"
-          highlight="accent"
-          title={t('pastVisit.added', { count: added.length })}
-          subtitle={added[0]}
+          title={format.name(park)}
+          subtitle={format.line(format.region(park), park.closed && t('common.closed'))}
+          detail={
+            <Text variant="label" color="accent">
+              {t('pastVisit.changePark')}
+            </Text>
+          }
+          onPress={() => setChoosing(true)}
         />
-      )}
-      <ListRow
-        title={format.name(park)}
-        subtitle={format.line(format.region(park), park.closed && t('common.closed'))}
-        detail={
-          <Text variant="label" color="accent">
-            {t('pastVisit.changePark')}
-          </Text>
-        }
-        onPress={() => setChoosing(true)}
-      />
-      <TimesFields
-        times={draft}
-        zone={park.timeZone}
-        errors={formState.errors}
-        onChange={handleChange}
-      />
-      <WeatherChoices value={draft.weather} onChange={weather => handleChange({ weather })} />
-      <RideChoices
-        parkId={parkId}
-        value={draft.attractionIds}
-        onChange={attractionIds => handleChange({ attractionIds })}
-      />
+        <TimesFields times={draft} zone={park.timeZone} errors={errors} onChange={handleChange} />
+        <WeatherChoices value={draft.weather} onChange={weather => handleChange({ weather })} />
+        <RideChoices
+          parkId={parkId}
+          value={draft.attractionIds}
+          onChange={attractionIds => handleChange({ attractionIds })}
+        />
+      </ScrollView>
     </SheetScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: space.lg, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  another: { flexShrink: 1 },
+  save: { flexGrow: 1, minWidth: 96 },
+});

@@ -23,7 +23,9 @@ export default function RideChoices({
 }: RideChoicesProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const attractions = usePlaces().attractionsOf(parkId);
+  const places = usePlaces();
+  const attractions = places.attractionsOf(parkId);
+  const closedMark = !places.park(parkId).closed && t('common.closed');
   const counts = useLedger().parks[parkId]?.attractions;
   const ordered = useMemo(() => inPickerOrder(attractions, counts ?? {}), [attractions, counts]);
   return ordered.length === 0 ? null : (
@@ -35,7 +37,7 @@ export default function RideChoices({
         {ordered.map(attraction => (
           <Chip
             key={attraction.id}
-            label={format.line(format.name(attraction), attraction.closed && t('common.closed'))}
+            label={format.line(format.name(attraction), attraction.closed && closedMark)}
             selected={value.includes(attraction.id)}
             onPress={() => onChange(xor(value, [attraction.id]))}
           />

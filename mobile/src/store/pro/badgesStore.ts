@@ -24,9 +24,10 @@ export interface Celebration {
 }
 
 export interface BadgesStore extends RecordStore<BadgeRecord> {
-  /** What is being celebrated. More news joins it until it is ended. */
+  /** What is being celebrated. More news joins it until it is over. */
   celebration: ReadonlyStore<{ current: Celebration | null }>;
-  endCelebration(): void;
+  /** A level is celebrated first, and then the badges. */
+  advanceCelebration(): void;
   /** Holds evaluation until the work is over, however it ends, so that it gets one celebration. */
   batch<T>(work: () => Promise<T>): Promise<T>;
   /** From now on, every change to the log, the plan or the catalog is evaluated. */
@@ -93,7 +94,10 @@ export function createBadgesStore(core: CoreStores, pro: ProStore): BadgesStore 
   return {
     ...record,
     celebration,
-    endCelebration: () => setCelebration({ current: null }),
+    advanceCelebration: () =>
+      setCelebration(({ current }) => ({
+        current: current?.level && current.badges.length > 0 ? { ...current, level: null } : null,
+      })),
 
     async batch(work) {
       holds += 1;
