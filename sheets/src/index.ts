@@ -1,5 +1,5 @@
 export { readDelimited } from './delimited';
 export { headerKey, splitAtHeader, type Table } from './header';
 export { readSheets } from './read';
-export { SheetError, type Pace, type Row, type Sheet, type SheetFault } from './sheet';
+export { EPOCHS, SheetError, type Pace, type Row, type Sheet, type SheetFault } from './sheet';
 export { csvHeader, csvLines, unguard, type Cell } from './write';

@@ -1,6 +1,6 @@
 import { readInPieces } from './delimited';
 import { SHEET_LIMITS } from './limits';
-import { SheetError, type Pace, type Row, type Sheet } from './sheet';
+import { EPOCHS, SheetError, type Pace, type Row, type Sheet } from './sheet';
 import { readWorkbook } from './workbook';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -28,5 +28,5 @@ async function readText(bytes: Uint8Array, pace: Pace): Promise<Sheet[]> {
   for (const fraction of readInPieces(bytes, rows)) {
     await pace(fraction);
   }
-  return [{ name: '', rows }];
+  return [{ name: '', rows, epoch: EPOCHS[1900] }];
 }

@@ -11,7 +11,12 @@ export interface Sheet {
   /** Empty for a CSV or TSV file. */
   name: string;
   rows: Row[];
+  /** Day 0, in milliseconds, for a date that lost its format and shows as a serial number. */
+  epoch: number;
 }
+
+/** Excel's usual calendar, and that of workbooks begun on an old Mac. */
+export const EPOCHS = { 1900: Date.UTC(1899, 11, 30), 1904: Date.UTC(1904, 0, 1) };
 
 /**
  * Long work awaits this between short steps, with the fraction done. The caller can draw a frame

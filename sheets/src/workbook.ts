@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { addRow, SheetError, type Pace, type Sheet } from './sheet';
+import { addRow, EPOCHS, SheetError, type Pace, type Sheet } from './sheet';
 import { unpack } from './unpack';
 
 // Given a workbook as it was saved, read-excel-file unpacks any table over 512 KB in a Worker, which
@@ -15,7 +15,6 @@ const ROW_END = /<\/(?:\w+:)?row>/g;
 
 const MINUTE = 60_000;
 /** A time or a duration comes as a moment just after the start of one of Excel's two calendars. */
-const EPOCHS = [Date.UTC(1899, 11, 30), Date.UTC(1904, 0, 1)];
 const LONGEST_DURATION = 48 * 60 * MINUTE;
 
 const worksheetOf = (rows: string): Uint8Array =>
@@ -23,7 +22,8 @@ const worksheetOf = (rows: string): Uint8Array =>
 
 /** Reads every sheet of an xlsx workbook. Dates become ISO text, and times `H:mm`. */
 export async function readWorkbook(bytes: Uint8Array, pace: Pace): Promise<Sheet[]> {
-  const files = Object.entries(await unpack(bytes, done => pace(done * UNPACKING_SHARE)));
+  const unpacked = await unpack(bytes, done => pace(done * UNPACKING_SHARE));
+  const files = Object.entries(unpacked);
   const tables = files.filter(([, xml]) => SHEET_DATA.test(xml));
   if (tables.length === 0 || !tables.every(([, xml]) => xml.trimEnd().endsWith('worksheet>'))) {
     throw new SheetError('not-workbook');
@@ -35,14 +35,18 @@ export async function readWorkbook(bytes: Uint8Array, pace: Pace): Promise<Sheet
   const runBytes = Math.max(RUN_BYTES, totalLength(Object.values(frame)));
   const tableBytes = totalLength(tables.map(([, xml]) => xml));
 
+  const is1904 = /\sdate1904="(1|true)"/.test(unpacked['xl/workbook.xml'] ?? '');
+  const epoch = EPOCHS[is1904 ? 1904 : 1900];
+
   const sheets: Sheet[] = [];
   let bytesRead = 0;
   for (const [path, xml] of tables) {
     let lastNumber = 0;
     for (const run of runsOfRows(xml, runBytes)) {
-      const { rows, numbers } = renumber(run, lastNumber);
+      // The library reads an error such as `#REF!` as a blank, which would pass for a count of 1.
+      const { rows, numbers } = renumber(run.replaceAll(' t="e"', ' t="str"'), lastNumber);
       (await parse({ ...frame, [path]: worksheetOf(rows) })).forEach(({ sheet, data }, index) => {
-        sheets[index] ??= { name: sheet, rows: [] };
+        sheets[index] ??= { name: sheet, rows: [], epoch };
         data.forEach((cells, at) => addRow(sheets[index].rows, numbers[at], textsOf(cells)));
       });
       lastNumber = numbers[numbers.length - 1];
@@ -104,7 +108,7 @@ function textsOf(cells: unknown[]): string[] {
 function dateText(date: Date): string {
   // A fraction of a day is seldom exact: 10:00 may come as 09:59:59.999.
   const ms = Math.round(date.getTime() / 1000) * 1000;
-  const epoch = EPOCHS.find(start => ms >= start && ms < start + LONGEST_DURATION);
+  const epoch = Object.values(EPOCHS).find(start => ms >= start && ms < start + LONGEST_DURATION);
   if (epoch !== undefined) {
     const minutes = Math.floor((ms - epoch) / MINUTE);
     return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;

@@ -40,6 +40,7 @@ function dateJoiner(layout: Layout, read: (day: string) => DateCell): (cells: st
   let [year, month] = ['', ''];
   return cells => {
     const date = cells[dateAt];
+    const above = year + month;
     year = cells[yearAt] ? cells[yearAt].replace(/(\d)$/, '$1年') : year;
     month = cells[monthAt] || month;
     if (date) {
@@ -48,7 +49,7 @@ function dateJoiner(layout: Layout, read: (day: string) => DateCell): (cells: st
     if (cells[dayAt] && month) {
       return compact([year, month, cells[dayAt]]).join(' ');
     }
-    return cells[yearAt] || cells[monthAt] ? year : '';
+    return year + month === above ? '' : year;
   };
 }
 
@@ -66,7 +67,7 @@ export async function readDateColumn(
   pace: Pace,
 ): Promise<DateColumn> {
   const cells = new Map<string, DateCell>();
-  const read = memoize(readDate, { cache: cells });
+  const read = memoize((day: string) => readDate(day, layout.epoch), { cache: cells });
   const join = dateJoiner(layout, read);
   const texts: string[] = [];
   await eachInSteps(layout.body, STEP.rows, pace, row => {

@@ -1,3 +1,4 @@
+import { EPOCHS } from '@hanken/sheets';
 import { datePart, DAY, toInstant, type LocalDate } from '../time';
 import { MINUTES_PER_DAY, plain, readTime, saysNothing } from './cells';
 
@@ -29,14 +30,16 @@ const MONTHS =
 const ERA = /^(令和?|平成?|昭和?|[rhs])\.? ?(\d{1,2}|元)(?!\d)/;
 /** The year before each era's first. */
 const ERAS: Record<string, number> = { 令: 2018, r: 2018, 平: 1988, h: 1988, 昭: 1925, s: 1925 };
-/** Day 0 of a spreadsheet's serial numbers. Those that are read as dates span 1954 to 2064. */
-const SERIAL = { epoch: Date.UTC(1899, 11, 30), pattern: /^([2-5]\d{4})(?:[.,](\d+))?$/ };
+/** A spreadsheet's serial numbers from 1954 to 2064. */
+const SERIAL = /^([2-5]\d{4})(?:[.,](\d+))?$/;
+/** A year or a serial number in a column that is formatted as amounts. */
+const THOUSANDS = /^(\d\d?)[,. ](\d{3})$/;
 /** A two-digit year from here up is in the 1900s, since no visit is older than 1950. */
 const CENTURY_TURN = 50;
 
 /** Parts a cell into its date and the time after it. A plain 0:00 is how programs write no time. */
 export function splitStamp(cell: string): Stamp {
-  const [, serial, fraction] = SERIAL.pattern.exec(cell) ?? [];
+  const [, serial, fraction] = SERIAL.exec(cell) ?? [];
   if (fraction) {
     const time = Math.round(Number(`0.${fraction}`) * MINUTES_PER_DAY);
     return { day: serial, time: time || null, utcOffset: null };
@@ -96,11 +99,12 @@ function readNumbers(text: string, numbers: string[]): DateCell {
 }
 
 /** Reads a date without a time, as people and spreadsheets write it in English and Japanese. */
-export function readDate(cell: string): DateCell {
+export function readDate(cell: string, epoch = EPOCHS[1900]): DateCell {
   if (saysNothing(cell)) {
     return 'undated';
   }
   const text = plain(cell)
+    .replace(THOUSANDS, '$1$2')
     .replace(WEEKDAY, ' ')
     .replace(ERA, (_, era: string, year: string) => `${ERAS[era[0]] + (Number(year) || 1)}`)
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
@@ -109,8 +113,8 @@ export function readDate(cell: string): DateCell {
       '$1',
     )
     .replace(/\b(spring|summer|autumn|fall|winter)\b/, '');
-  if (SERIAL.pattern.test(text)) {
-    return certain(datePart(toInstant(SERIAL.epoch + parseInt(text, 10) * DAY)));
+  if (SERIAL.test(text)) {
+    return certain(datePart(toInstant(epoch + parseInt(text, 10) * DAY)));
   }
   const numbers = text.match(/\d+/g) ?? [];
   const [word, ...otherWords] = text.match(/[a-z]+/g) ?? [];

@@ -2,6 +2,17 @@ import type { Row } from '@hanken/sheets';
 import type { Resolution } from './nameResolver';
 import type { FillDown } from './rideList';
 
+const DITTOS = ['〃', '同上', '"', '↑', 'ditto'];
+
+/** The row with each ditto mark replaced by the cell above it. */
+export function withoutDittos(row: Row, above: Row | undefined): Row {
+  if (!above || !DITTOS.some(mark => row.cells.includes(mark))) {
+    return row;
+  }
+  const cells = row.cells.map((cell, at) => (DITTOS.includes(cell) && above.cells[at]) || cell);
+  return { ...row, cells };
+}
+
 /** What a row itself says. */
 export interface Written {
   date: string;

@@ -82,6 +82,10 @@ export function isAboutOtherDates(heading: string): boolean {
   );
 }
 
+export function isAboutOneRide(heading: string): boolean {
+  return /first|last|初|最終|最後/.test(plain(heading));
+}
+
 /** What a bare number under a wait's heading is worth in minutes. */
 export function minutesPerUnit(heading: string): number {
   const text = plain(heading).replace(/_/g, ' ');

@@ -1,8 +1,15 @@
-import { splitAtHeader, type Row, type Table } from '@hanken/sheets';
+import { splitAtHeader, type Row, type Sheet, type Table } from '@hanken/sheets';
 import { compact, range, uniq } from 'es-toolkit';
 import { readCount, readTime, readWait, saysNothing } from './cells';
 import { readDate, splitStamp } from './dates';
-import { clearRole, isAboutOtherDates, keyOfHeading, vagueRole, type Role } from './headings';
+import {
+  clearRole,
+  isAboutOneRide,
+  isAboutOtherDates,
+  keyOfHeading,
+  vagueRole,
+  type Role,
+} from './headings';
 import { isNamed, splitSuffix, type Finder } from './names';
 
 export interface Column {
@@ -15,13 +22,13 @@ export interface Column {
   isGuess: boolean;
 }
 
-export interface Layout {
+export interface Layout extends Pick<Sheet, 'epoch'> {
   hasHeader: boolean;
   columns: Column[];
   body: Row[];
 }
 
-const SAMPLE = { rows: 200, values: 12 };
+const SAMPLE = { rows: 200, values: 12, columns: 30 };
 
 const isDay = (cell: string): boolean => typeof readDate(splitStamp(cell).day) !== 'string';
 const isTime = (cell: string): boolean => typeof readTime(cell) === 'number';
@@ -135,7 +142,7 @@ function findOtherHeader(rows: Row[], finder: Finder): Table | null {
 }
 
 /** Finds the header, if there is one, and proposes what each column is. */
-export function proposeLayout(rows: Row[], finder: Finder): Layout {
+export function proposeLayout({ rows, epoch }: Sheet, finder: Finder): Layout {
   const { header, body } = findKnownHeader(rows) ??
     findOtherHeader(rows, finder) ?? { header: null, body: rows };
   const top = body.slice(0, SAMPLE.rows);
@@ -160,7 +167,8 @@ export function proposeLayout(rows: Row[], finder: Finder): Layout {
   assign(roleByHeading);
   for (const [role, shows] of signsOfRoles(finder, body)) {
     const isWanted = isFree(role) && (!header || ['date', 'park', 'attraction'].includes(role));
-    const column = isWanted && columns.find(other => !other.role && shows(other));
+    const column =
+      isWanted && columns.slice(0, SAMPLE.columns).find(other => !other.role && shows(other));
     if (column) {
       column.role = role;
       column.isGuess = column.heading === '';
@@ -170,7 +178,11 @@ export function proposeLayout(rows: Row[], finder: Finder): Layout {
     const role = vagueRole(keyOfHeading(column.heading));
     return role === 'seat' && isNumbering(column) ? undefined : role;
   });
-  return { hasHeader: header !== null, columns, body };
+  const layout = { hasHeader: header !== null, columns, body, epoch };
+  // Beside the date of a first or last ride, a count is a lifetime's and not that day's.
+  return isAboutOneRide(columns[columnOf(layout, 'date')]?.heading ?? '')
+    ? withRole(layout, columnOf(layout, 'count'), null)
+    : layout;
 }
 
 /** The user's correction. Only tallies can share a role, so any other leaves its old column. */

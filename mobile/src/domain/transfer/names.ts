@@ -24,13 +24,13 @@ export interface Finder {
 }
 
 const MAX_CANDIDATES = 8;
-const SUFFIX = /\s*[[(（【［][^[(（【［]{1,40}[\])）】］]$/;
+const SUFFIX = /[[(（【［][^[(（【［]{1,40}[\])）】］]$/;
 /** In a shorter name, one letter makes another word. */
 const SHORTEST_GUESS = 5;
 
 /** `Gemini [left]` is `Gemini` and `[left]`. */
 export function splitSuffix(name: string): [string, string] {
-  const stem = name.replace(SUFFIX, '').replace(SUFFIX, '') || name;
+  const stem = name.replace(SUFFIX, '').trimEnd().replace(SUFFIX, '').trimEnd() || name;
   return [stem, name.slice(stem.length).trim()];
 }
 

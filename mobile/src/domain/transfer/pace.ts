@@ -1,7 +1,7 @@
 import type { Pace } from '@hanken/sheets';
 
 /** How many items make a short step. */
-export const STEP = { rows: 100, visits: 10 } as const;
+export const STEP = { rows: 25, visits: 10 } as const;
 
 export async function eachInSteps<T>(
   items: readonly T[],

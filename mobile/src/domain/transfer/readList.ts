@@ -4,7 +4,7 @@ import { compact, memoize } from 'es-toolkit';
 import { isTimeZone } from '../time';
 import { readDateColumn } from './dateColumn';
 import { splitStamp } from './dates';
-import { Groups } from './groups';
+import { Groups, withoutDittos } from './groups';
 import { keyOfHeading, ROLES, type Role } from './headings';
 import { columnOf, type Layout } from './layout';
 import { NameResolver, type Resolution } from './nameResolver';
@@ -22,12 +22,16 @@ import {
 import { createRideReader } from './rideReader';
 
 const TOTAL = /^((grand |sub)?totals?|sum|[合総小累]?計)[:：]?$/i;
+const PUNCTUATION = /^[-–—―=_*`~.: ]*$/;
 const DATES_SHARE = 0.2;
 
-/** The header again, as on each page of a printed list, or a row of totals. */
+const isOurFile = (layout: Layout): boolean => columnOf(layout, 'attractionId') >= 0;
+
+/** The header again, as on each page of a printed list, a rule, or a row of totals. */
 function isFurniture({ cells }: Row, { hasHeader, columns }: Layout): boolean {
   return (
     (hasHeader && cells.every((cell, index) => cell === (columns[index]?.heading ?? ''))) ||
+    cells.every(cell => PUNCTUATION.test(cell)) ||
     TOTAL.test(cells.find(Boolean) ?? '')
   );
 }
@@ -37,7 +41,19 @@ function usualFillDown(layout: Layout): FillDown {
   const isRanking = layout.columns.some(({ heading }) =>
     /^(rank(ing)?|順位|ランク|ランキング)$/.test(keyOfHeading(heading)),
   );
-  return isRanking || columnOf(layout, 'attractionId') >= 0 ? 'never' : 'samePark';
+  return isRanking || isOurFile(layout) ? 'never' : 'samePark';
+}
+
+/** The app's own file writes everything out, so a ditto mark there is someone's note. */
+async function spellOut(layout: Layout, pace: Pace): Promise<Layout> {
+  if (isOurFile(layout)) {
+    return layout;
+  }
+  const body: Row[] = [];
+  await eachInSteps(layout.body, STEP.rows, pace, row =>
+    body.push(withoutDittos(row, body[body.length - 1])),
+  );
+  return { ...layout, body };
 }
 
 function outcomeForRow({ outcome, question }: Resolution): string | Problem {
@@ -49,12 +65,13 @@ function outcomeForRow({ outcome, question }: Resolution): string | Problem {
 
 /** Reads every row of a list into rides, or into the reason why it can't be imported yet. */
 export async function readList(
-  layout: Layout,
+  written: Layout,
   answers: Answers,
   surroundings: Surroundings,
   pace: Pace,
 ): Promise<RideList> {
   const { places, words } = surroundings;
+  const layout = await spellOut(written, stage(pace, 0, 0));
   const dates = await readDateColumn(layout, answers.dateOrder, stage(pace, 0, DATES_SHARE));
   const readRides = createRideReader(layout, dates, surroundings);
   const resolver = new NameResolver(surroundings, answers.names);

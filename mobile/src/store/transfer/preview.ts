@@ -63,10 +63,10 @@ export async function openDraft(
   pace: Pace,
 ): Promise<Draft> {
   const sheets: Draft['sheets'] = [];
-  await eachInSteps(await readOrRefuse(bytes, pace), 1, stage(pace, 1, 1), ({ name, rows }) => {
-    const layout = proposeLayout(rows, finderOf(places));
+  await eachInSteps(await readOrRefuse(bytes, pace), 1, stage(pace, 1, 1), sheet => {
+    const layout = proposeLayout(sheet, finderOf(places));
     if (layout.body.length > 0) {
-      sheets.push({ name, layout });
+      sheets.push({ name: sheet.name, layout });
     }
   });
   if (sheets.length === 0) {

@@ -55,6 +55,14 @@ describe('columns', () => {
     expect(ridesOf(result)).toEqual(['null fujiyama ×1']);
   });
 
+  it('never put a lifetime’s count on the day of the first ride', async () => {
+    const result = await preview(
+      'Coaster,Park,First ridden,Times ridden',
+      'Fujiyama,富士急,2005-05-17,40',
+    );
+    expect(ridesOf(result)).toEqual(['2005-05-17 fujiyama ×1']);
+  });
+
   it('follow the user’s correction', async () => {
     await preview('date,park,ride,count,goes', '2025-05-17,USJ,Jaws,1,4');
     await app.importer.setRole(4, 'count');
@@ -169,6 +177,18 @@ describe('groups', () => {
     expect(result.plan.rows).toEqual({ read: 3, imported: 2, duplicate: 0, unresolved: 1 });
   });
 
+  it('may repeat a cell with a ditto mark', async () => {
+    const result = await preview(
+      '日付,パーク,ライド',
+      '2025/5/17,富士急,高飛車',
+      '---,---,---',
+      '2025/5/18,USJ,ジョーズ',
+      '〃,同上,〃',
+    );
+    expect(ridesOf(result).slice(1)).toEqual(['2025-05-18 jaws ×1', '2025-05-18 jaws ×1']);
+    expect(causesOf(result)).toEqual([]);
+  });
+
   it('share the fault of the date above', async () => {
     expect(causesOf(await preview('date,park,ride', '2025-02-30,USJ,Jaws', ',,Jaws'))).toEqual([
       '2 badDate',
@@ -262,6 +282,12 @@ describe('names', () => {
       '2025-05-17,富士急,Fujiyama [left],Windy',
     );
     expect(list.rides[0]).toMatchObject({ attractionId: FUJIYAMA, note: 'Windy [left]' });
+  });
+
+  it('takes a count from a suffix that is one', async () => {
+    expect(ridesOf(await preview('date,park,ride', '2025-05-17,USJ,ジョーズ（3回）'))).toEqual([
+      '2025-05-17 jaws ×3',
+    ]);
   });
 
   it('believes a name over an id that was copied with its row', async () => {
