@@ -60,10 +60,10 @@ test('a free user’s answers survive the Paywall', async ({ app, page }) => {
   await button(page, /Tokyo Disneyland/).click();
   await button(page, /Zzyzx/).click();
   await button(page, 'Add as my own').click();
-  await page.getByRole('radio', { name: 'Columns' }).click();
+  await page.getByRole('tab', { name: 'Columns' }).click();
   await button(page, /goes/).click();
   await button(page, 'Count').click();
-  await page.getByRole('radio', { name: 'Left out 1' }).click();
+  await page.getByRole('tab', { name: 'Left out 1' }).click();
   await expect(page.getByText('The count “lots” is not a whole number')).toBeVisible();
 
   await button(page, 'Import 2 rows').click();

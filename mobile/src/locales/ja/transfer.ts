@@ -66,7 +66,7 @@ export const transfer: Translation<typeof english> = {
     title: '取り込み',
     row: '表データを取り込む',
     rowHint: 'CSV・TSV・Excelから',
-    headline: 'これまでの乗車記録も、まとめて半券に',
+    headline: 'これまでの乗車記録も、\nまとめて半券に',
     intro:
       '列の名前や順番は自由です。追加する前に、読み取った内容を確認できます。日付のない行は「乗ったことがある」になります。',
     example: {
@@ -79,11 +79,12 @@ export const transfer: Translation<typeof english> = {
     },
     choose: 'ファイルを選ぶ',
     chooseAnother: '別のファイルを選ぶ',
-    limits: `CSV・TSV・xlsx（${MAX_ROWS}、${MAX_SIZE}まで）`,
+    limits: `${MAX_ROWS}・${MAX_SIZE}まで`,
+    formats: 'CSV・TSV・Excel（xlsx）',
     freePreview: 'プレビューは無料、取り込みはPro限定です。',
     preview: 'プレビュー',
     complete: '取り込み完了',
-    figures: { rides: 'ライド', visits: '新しい来園', credits: '乗ったことがある' },
+    figures: { rides: 'ライド', visits: '新しい来園', credits: '体験済み' },
     rows: {
       read: '読み込んだ行',
       toImport: '取り込む行',
@@ -101,7 +102,7 @@ export const transfer: Translation<typeof english> = {
     leaveOutAction: '除いて取り込む',
     rowNumber: '{{row}}行目',
     rowCount_other: '{{count, number}}行',
-    creditCount: '乗ったことがある{{count, number}}件',
+    creditCount: '体験済み{{count, number}}件',
 
     sheet: 'シート',
     sheetOf: '{{total}}シート中{{number}}枚目。1枚ずつ取り込みます。',
@@ -113,17 +114,17 @@ export const transfer: Translation<typeof english> = {
     pickAttractionColumn: 'アトラクション名の列をタップして、「アトラクション」を選んでください。',
     whichOrder: '{{example}}はどの日付ですか？',
     orderOpen: '年月日の順番を選んでください',
-    orders: { ymd: '年・月・日の順', dmy: '日・月・年の順', mdy: '月・日・年の順' },
+    orders: { ymd: '年/月/日', dmy: '日/月/年', mdy: '月/日/年' },
     blankDates: '日付が空欄の行',
     fillDowns: {
-      samePark: '同じパークなら上の行と同じ日',
-      always: 'パークが違っても上の行と同じ日',
+      samePark: '同じパークなら上と同じ日',
+      always: 'パークが違っても上と同じ日',
       never: '日付なし（乗ったことがある）',
     },
 
     names: {
-      park: '「{{name}}」はどのパークですか？',
-      attraction: '「{{name}}」はどのアトラクションですか？',
+      park: '「{{name}}」は\nどのパーク？',
+      attraction: '「{{name}}」は\nどのアトラクション？',
       notListed: '一覧にありません',
       noMatch: '一致するものはありません。',
       addOwn: '自分で追加',

@@ -18,9 +18,12 @@ export default function ExampleTable(): ReactElement {
   return (
     <Ticket
       stub={
-        <Text variant="detail" color="secondary">
-          {t('import.limits')}
-        </Text>
+        <>
+          <Text variant="label">{t('import.formats')}</Text>
+          <Text variant="detail" color="secondary">
+            {t('import.limits')}
+          </Text>
+        </>
       }>
       <View aria-hidden style={styles.table}>
         {columns.map(cells => (

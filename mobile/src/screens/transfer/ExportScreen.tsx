@@ -13,6 +13,7 @@ import { totalsOf } from '../../domain/progress/totals';
 import { EXPORT_TABLES, type ExportTable } from '../../domain/transfer/exportTables';
 import { useLedger } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
+import FaultNotice from '../home/FaultNotice';
 import ActionBar from './ActionBar';
 import Page from './Page';
 
@@ -39,6 +40,7 @@ export default function ExportScreen(): ReactElement {
         <>
           <Page>
             <Text color="secondary">{t('export.intro')}</Text>
+            <FaultNotice />
             {EXPORT_TABLES.map(table => (
               <ListRow
                 key={table}

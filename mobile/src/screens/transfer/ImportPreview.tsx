@@ -1,8 +1,6 @@
 import { compact } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Chip from '../../components/Chip';
-import ChipRow from '../../components/ChipRow';
 import Text from '../../components/Text';
 import { placesOf } from '../../domain/places/places';
 import { listsRides, type Column } from '../../domain/transfer/layout';
@@ -13,15 +11,17 @@ import {
   type NameQuestion,
   type UnresolvedRow,
 } from '../../domain/transfer/rideList';
-import { useFormat } from '../../hooks/useFormat';
 import { useStores } from '../../hooks/useStores';
 import type { Preview } from '../../store/transfer/preview';
 import ActionBar from './ActionBar';
+import AddUnknownButton from './AddUnknownButton';
 import ColumnItem from './ColumnItem';
+import DateOrderRow from './DateOrderRow';
+import FillDownRow from './FillDownRow';
 import ImportButton from './ImportButton';
 import ImportTicket from './ImportTicket';
-import ListQuestions from './ListQuestions';
 import NameItem from './NameItem';
+import PreviewTabs, { type Tab } from './PreviewTabs';
 import RideItem from './RideItem';
 import RowList from './RowList';
 import SheetChoice from './SheetChoice';
@@ -31,12 +31,10 @@ interface ImportPreviewProps {
   preview: Preview;
 }
 
-type Tab = 'questions' | 'rides' | 'columns' | 'faults';
 type Item = NameQuestion | ListedRide | Column | UnresolvedRow;
 
 export default function ImportPreview({ preview }: ImportPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { importer, catalog } = useStores();
   const { layout, list, plan, sheets, destination } = preview;
   const hasGuesses = layout.columns.some(({ isGuess }) => isGuess);
@@ -93,36 +91,33 @@ export default function ImportPreview({ preview }: ImportPreviewProps): ReactEle
     return <RideItem ride={item} previous={items.rides[index - 1]} places={places} />;
   }
 
+  const dateOrder = list.dates && <DateOrderRow {...list.dates} />;
+  const isOrderAsked = list.dates?.order === null || preview.answers.dateOrder !== undefined;
   const header = (
     <>
       <ImportTicket fileName={preview.fileName} plan={plan} />
       {sheets.length > 1 && <SheetChoice sheets={sheets} sheetIndex={preview.sheetIndex} />}
-      <ChipRow role="radiogroup" aria-label={t('import.preview')}>
-        {tabs.map(name => (
-          <Chip
-            key={name}
-            role="radio"
-            label={compact([
-              t(`import.tabs.${name}`),
-              counts[name] && format.number(counts[name]),
-            ]).join(' ')}
-            selected={name === tab}
-            onPress={() => setWanted(name)}
-          />
-        ))}
-      </ChipRow>
+      <PreviewTabs tabs={tabs} current={tab} counts={counts} onChange={setWanted} />
       {hint() ? (
         <Text variant="detail" color="secondary">
           {hint()}
         </Text>
       ) : null}
-      {tab === 'questions' && <ListQuestions list={list} />}
+      {tab === 'questions' && isOrderAsked && dateOrder}
+      {tab === 'questions' && <AddUnknownButton names={list.names} />}
+    </>
+  );
+  // What the file settled by itself comes after what the user has to.
+  const footer = tab === 'questions' && (
+    <>
+      {!isOrderAsked && dateOrder}
+      {list.fillDown && <FillDownRow current={list.fillDown} />}
     </>
   );
 
   return (
     <>
-      <RowList<Item> header={header} items={items[tab]} renderItem={renderItem} />
+      <RowList<Item> header={header} footer={footer} items={items[tab]} renderItem={renderItem} />
       <ActionBar jobs={importer.jobs}>
         <ImportButton {...plan.rows} />
       </ActionBar>

@@ -65,16 +65,16 @@ export default function NameItem({ question }: NameItemProps): ReactElement {
     kind === 'attraction' && answer?.kind === 'entry'
       ? places.attraction(answer.id).parkId
       : parkId;
+  const extent = format.line(
+    whereId && format.name(places.park(whereId)),
+    t('import.rowCount', { count: rows }),
+  );
   return (
     <ListRow
       icon={answer ? ICONS[answer.kind] : 'help-circle'}
       highlight={answer ? undefined : 'accent'}
       title={name}
-      subtitle={format.line(
-        status(),
-        whereId && format.name(places.park(whereId)),
-        t('import.rowCount', { count: rows }),
-      )}
+      subtitle={whereId ? `${status()}\n${extent}` : format.line(status(), extent)}
       onPress={handlePress}
     />
   );

@@ -5,18 +5,25 @@ import { space } from '../../theme/tokens';
 
 interface RowListProps<T> {
   header: ReactNode;
+  footer?: ReactNode;
   items: readonly T[];
   renderItem: (item: T, index: number) => ReactNode;
 }
 
 /** Any number of rows, which scroll with their header. */
-export default function RowList<T>({ header, items, renderItem }: RowListProps<T>): ReactElement {
+export default function RowList<T>({
+  header,
+  footer,
+  items,
+  renderItem,
+}: RowListProps<T>): ReactElement {
   return (
     <FlashList
       tabIndex={0}
       data={items}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View style={[styles.item, styles.header]}>{header}</View>}
+      ListFooterComponent={<View style={styles.item}>{footer}</View>}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
     />
   );
