@@ -1,0 +1,3 @@
+import * as sheets from '@hanken/sheets';
+
+Object.assign(globalThis, { sheets });
