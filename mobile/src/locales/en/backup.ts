@@ -6,18 +6,19 @@ export const backup = {
     last: 'Last backup',
     none: 'None yet',
     incomplete: 'Incomplete',
-    onlyHere_one: 'Your visit is in no backup file.',
-    onlyHere_other: 'Your {{count, number}} visits are in no backup file.',
+    onlyHere_one: '{{count}} visit to keep safe',
+    onlyHere_other: '{{count, number}} visits to keep safe',
     since_one: '{{count, number}} visit since',
     since_other: '{{count, number}} visits since',
-    empty: 'New phone? Restore your backup below.',
+    empty: 'Nothing is logged on this phone yet',
+    newPhone: 'New phone? Bring your log over from a backup file.',
     action: 'Back up now',
-    actionHint:
-      'One file with your visits, photos, badges and settings. Keep it somewhere other than this phone.',
+    actionHint: 'One file with your visits, photos, badges and settings. Keep it off this phone.',
     working: 'Making your backup',
     done: 'Backup made',
     gapsTitle: 'This backup is incomplete',
-    gapRecords_one: '{{count}} record on this phone can’t be read, so it can’t be restored from it.',
+    gapRecords_one:
+      '{{count}} record on this phone can’t be read, so it can’t be restored from it.',
     gapRecords_other:
       '{{count, number}} records on this phone can’t be read, so they can’t be restored from it.',
     gapPhotos_one: '{{count}} photo is missing from this phone.',
@@ -41,7 +42,7 @@ export const backup = {
     title: 'Your phone’s own backup',
     ready: 'Log copied {{time}}',
     waiting: 'Your log is copied automatically',
-    paused: 'Paused, to protect the last whole copy',
+    paused: 'Paused to keep the last good copy',
     failed: 'The latest changes could not be copied',
     hint: 'If iCloud or Google backup is on, a new phone opens with your log. Google’s backup leaves photos out.',
     failedHint: 'Check that this phone has free space. Hanken will try again.',
@@ -53,7 +54,7 @@ export const backup = {
   },
   restore: {
     pick: 'Restore from a backup',
-    pickHint: 'Adds what’s missing. You see a preview first.',
+    pickHint: 'Preview, then add what’s missing',
     reading: 'Reading the backup',
     title: 'Restore',
     madeOn: 'Backup made',
@@ -66,7 +67,7 @@ export const backup = {
     done: 'Backup restored',
     unfinished: 'A restore didn’t finish',
     unfinishedHint:
-      'Nothing was lost. Restore the same file again to add the rest. Automatic copies are paused until then.',
+      'Nothing was lost. Restore the same file to add the rest. Until then, your phone’s own backup gets no new copy of your log.',
     again: 'Restore again',
     leave: 'Leave it',
     gains: {
@@ -101,13 +102,12 @@ export const backup = {
     inBackup: 'Backup',
     blank: 'None',
     park: 'Park',
-    themeColor: 'Theme color',
     on: 'On',
     off: 'Off',
   },
   erase: {
     action: 'Erase everything',
-    goes: 'Every visit, photo, badge and setting is removed from this phone, with its automatic copies.',
+    goes: 'Every visit, photo, badge and setting is removed, with the automatic copies.',
     account: 'Photos that you shared are withdrawn, and you are signed out.',
     stays: 'Backup files, your camera roll, your account and a Pro subscription stay.',
     backUpFirst: 'Back up first',
@@ -118,7 +118,8 @@ export const backup = {
     done: 'Everything was erased',
   },
   backupFile: {
-    foreign: 'That isn’t a Hanken backup. Choose a zip file whose name starts with “hanken-backup”.',
+    foreign:
+      'That isn’t a Hanken backup. Choose a zip file whose name starts with “hanken-backup”.',
     several: 'That zip holds several backups. Zip and restore one at a time.',
     damaged: 'This backup is cut short or damaged. Download or copy it again. Nothing was changed.',
     tooNew: 'A newer version of Hanken made this backup. Update the app to restore it.',

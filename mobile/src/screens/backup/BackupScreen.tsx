@@ -2,22 +2,41 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from '../../components/Button';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import TopBar from '../../components/layout/TopBar';
 import ListRow from '../../components/ListRow';
+import { useLedger } from '../../hooks/useLog';
 import FaultNotice from '../home/FaultNotice';
 import Page from '../transfer/Page';
 import BackupNotices from './BackupNotices';
 import BackupTicket from './BackupTicket';
 import EraseButton from './EraseButton';
 import SnapshotStatus from './SnapshotStatus';
+import { useBackUp } from './useBackUp';
 import { usePreviewRestore } from './usePreviewRestore';
 
 export default function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const previewRestore = usePreviewRestore();
+  const backUp = {
+    icon: 'export-variant',
+    label: t('backup.action'),
+    hint: t('backup.actionHint'),
+    rowHint: t('backup.actionHint'),
+    run: useBackUp(),
+  } as const;
+  const restore = {
+    icon: 'backup-restore',
+    label: t('restore.pick'),
+    hint: t('backup.newPhone'),
+    rowHint: t('restore.pickHint'),
+    run: () => previewRestore(),
+  } as const;
+  // Someone who comes here with no visits has most likely changed phones.
+  const [main, other] = useLedger().entries.length > 0 ? [backUp, restore] : [restore, backUp];
 
   return (
     <Screen>
@@ -25,12 +44,14 @@ export default function BackupScreen(): ReactElement {
       <Page>
         <BackupNotices />
         <FaultNotice />
-        <BackupTicket />
+        <BackupTicket hint={main.hint}>
+          <Button icon={main.icon} label={main.label} onPress={main.run} />
+        </BackupTicket>
         <ListRow
-          icon="backup-restore"
-          title={t('restore.pick')}
-          subtitle={t('restore.pickHint')}
-          onPress={() => previewRestore()}
+          icon={other.icon}
+          title={other.label}
+          subtitle={other.rowHint}
+          onPress={other.run}
         />
         <Section title={t('snapshot.title')}>
           <SnapshotStatus />

@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import Button from '../../components/Button';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -10,14 +9,18 @@ import { useLedger } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
 import Ticket from '../transfer/Ticket';
-import { useBackUp } from './useBackUp';
 import { usePhoneTime } from './usePhoneTime';
 
-export default function BackupTicket(): ReactElement {
+interface BackupTicketProps {
+  hint: string;
+  /** The screen's main action. */
+  children: ReactNode;
+}
+
+export default function BackupTicket({ hint, children }: BackupTicketProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const phoneTime = usePhoneTime();
-  const backUp = useBackUp();
   const last = useStore(useStores().backupStatus, state => state.lastBackup);
   const count = useLedger().entries.filter(({ entryAt }) => entryAt > (last?.at ?? '')).length;
   const withoutBackup = count > 0 ? t('backup.onlyHere', { count }) : t('backup.empty');
@@ -27,9 +30,9 @@ export default function BackupTicket(): ReactElement {
       stub={
         <View style={styles.stub}>
           <Text variant="detail" color="secondary">
-            {t('backup.actionHint')}
+            {hint}
           </Text>
-          <Button icon="export-variant" label={t('backup.action')} onPress={backUp} />
+          {children}
         </View>
       }>
       <View style={styles.top}>
@@ -38,7 +41,7 @@ export default function BackupTicket(): ReactElement {
         </Text>
         {last?.isComplete === false && <Tag label={t('backup.incomplete')} color="danger" />}
       </View>
-      <Text variant="title">{last ? phoneTime.date(last.at) : t('backup.none')}</Text>
+      <Text variant="headline">{last ? phoneTime.date(last.at) : t('backup.none')}</Text>
       <Text variant="detail" color="secondary">
         {last
           ? format.line(phoneTime.time(last.at), count > 0 && t('backup.since', { count }))
@@ -49,6 +52,11 @@ export default function BackupTicket(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   stub: { gap: space.md, paddingBottom: space.xs },
 });

@@ -27,7 +27,7 @@ export default function RestoreScreen({ navigation, route }: ScreenProps<'Restor
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const withDialog = useWorkDialog();
-  const { restore, snapshots } = useStores();
+  const { backupStatus, restore, snapshots } = useStores();
   const { preview } = useStore(restore);
   useEffect(() => navigation.addListener('beforeRemove', restore.close), [navigation, restore]);
   if (!preview) {
@@ -38,6 +38,10 @@ export default function RestoreScreen({ navigation, route }: ScreenProps<'Restor
 
   async function handleRestore(): Promise<void> {
     if (!(await withDialog(t('restore.working'), restore.apply))) {
+      // Stopped halfway, it has made this preview untrue.
+      if (backupStatus.getState().isRestoring) {
+        goBack();
+      }
       return;
     }
     const { stranded } = snapshots.getState();

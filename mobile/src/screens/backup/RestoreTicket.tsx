@@ -58,7 +58,7 @@ export default function RestoreTicket({ preview }: RestoreTicketProps): ReactEle
       <Text role="heading" variant="section" color="secondary">
         {t('restore.madeOn')}
       </Text>
-      <Text variant="title">{phoneTime.date(createdAt)}</Text>
+      <Text variant="headline">{phoneTime.date(createdAt)}</Text>
       <Text variant="detail" color="secondary">
         {line(
           phoneTime.time(createdAt),

@@ -1,4 +1,4 @@
-import { startCase } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Conflict, VisitField } from '../../domain/backup/conflicts';
 import type { PortableSettings } from '../../domain/backup/format';
@@ -6,6 +6,7 @@ import { localDateOf } from '../../domain/time';
 import type { Visit } from '../../domain/visits/visit';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlaces } from '../../hooks/useLog';
+import { themeColorOf } from '../../theme/accents';
 
 export interface ConflictTexts {
   subject: string;
@@ -15,8 +16,10 @@ export interface ConflictTexts {
   backup: string;
 }
 
-/** A name, and how one side's value reads. */
-type Reading<T> = [string, (side: T) => string | null];
+type Part = string | false | null;
+
+/** A name, and how one side's value reads. Of several parts, only those that differ are shown. */
+type Reading<T> = [string, (side: T) => Part | Part[]];
 
 export function useConflictTexts(conflict: Conflict): ConflictTexts {
   const { t } = useTranslation();
@@ -24,21 +27,32 @@ export function useConflictTexts(conflict: Conflict): ConflictTexts {
   const places = usePlaces();
   const parkOf = (visit: Visit): string => format.name(places.park(visit.parkId));
 
-  function texts<T>(place: string, sides: { phone: T; backup: T }, [subject, read]: Reading<T>): ConflictTexts {
-    const [phone, backup] = [sides.phone, sides.backup].map(side => read(side) || t('restore.blank'));
-    return { subject, place, phone, backup };
+  function texts<T>(
+    place: string,
+    sides: { phone: T; backup: T },
+    [subject, read]: Reading<T>,
+  ): ConflictTexts {
+    const [phone, backup] = [sides.phone, sides.backup].map(side => [read(side)].flat());
+    const differs = phone.map((part, index) => part !== backup[index]);
+    const show = (parts: Part[]): string =>
+      compact(parts.filter((_, index) => differs[index] || !differs.includes(true))).join('\n') ||
+      t('restore.blank');
+    return { subject, place, phone: show(phone), backup: show(backup) };
   }
 
   if (conflict.kind === 'ownEntry') {
     return texts(t('ownEntries.title'), conflict, [
       conflict.phone.name,
-      entry => format.line(entry.name, 'genre' in entry && t(`genres.${entry.genre}`)),
+      entry => [entry.name, 'genre' in entry ? t(`genres.${entry.genre}`) : entry.timeZone],
     ]);
   }
   if (conflict.kind === 'setting') {
     const readings: Record<keyof PortableSettings, Reading<PortableSettings>> = {
       language: [t('profile.language'), ({ language }) => t(`profile.languages.${language}`)],
-      themeColor: [t('restore.themeColor'), ({ themeColor }) => startCase(themeColor)],
+      themeColor: [
+        t('themes.title'),
+        ({ themeColor }) => t(`themes.names.${themeColorOf(themeColor, true)}`),
+      ],
       dailyPhotosEnabled: [
         t('community.daily'),
         ({ dailyPhotosEnabled }) => t(dailyPhotosEnabled ? 'restore.on' : 'restore.off'),
@@ -65,27 +79,29 @@ export function useConflictTexts(conflict: Conflict): ConflictTexts {
     }
     case 'rides': {
       const nameOf = (id: string): string => format.name(places.attraction(id));
-      const isSameRide = conflict.phone.attractionId === conflict.backup.attractionId;
       return texts(place, conflict, [
         nameOf(conflict.phone.attractionId),
-        ({ attractionId, at, count, waitMin, seat, note }) =>
-          format.line(
-            time(at),
-            !isSameRide && nameOf(attractionId),
-            `× ${count}`,
-            waitMin !== null && t('visit.wait', { minutes: waitMin }),
-            format.seat(seat),
-            note,
-          ),
+        ({ attractionId, at, count, waitMin, seat, note }) => [
+          nameOf(attractionId),
+          time(at),
+          t('units.rides', { count }),
+          waitMin !== null && t('visit.wait', { minutes: waitMin }),
+          format.seat(seat),
+          note,
+        ],
       ]);
     }
     case 'meals':
       return texts(place, conflict, [
-        t('visit.meal'),
-        ({ at, item, priceYen, photoId }) =>
-          format.line(time(at), item, priceYen !== null && format.yen(priceYen), photoId && t('visit.photo')),
+        conflict.phone.item,
+        ({ at, item, priceYen, photoId }) => [
+          item,
+          time(at),
+          priceYen !== null && format.yen(priceYen),
+          photoId && t('visit.photo'),
+        ],
       ]);
     case 'notes':
-      return texts(place, conflict, [t('visit.note'), ({ at, text }) => format.line(time(at), text)]);
+      return texts(place, conflict, [t('visit.note'), ({ at, text }) => [time(at), text]]);
   }
 }

@@ -1,9 +1,9 @@
 import { chunk, omit } from 'es-toolkit';
+import type { Watch } from '../../device/archiver';
 import { photoName } from '../../domain/backup/format';
 import { mergeVisit } from '../../domain/backup/mergeVisit';
 import { applyMerges } from '../../domain/places/merges';
 import type { Visit } from '../../domain/visits/visit';
-import type { Watch } from '../../device/archiver';
 import { restorePhoto } from '../../storage/backup/photoRestore';
 import { eachWatched } from '../../storage/backup/watch';
 import { visitKey } from '../../storage/visitRecords';
@@ -67,7 +67,7 @@ async function restoreVisits(
 export async function applyBackup(
   stores: Logbook,
   status: BackupStatusStore,
-  { reader, extras, visits, photoIds }: Inspected,
+  { reader, manifest, preview, visits, photoIds }: Inspected,
   begin: BeginStage,
 ): Promise<void> {
   // A damaged photo shows here, while nothing has changed yet.
@@ -75,7 +75,7 @@ export async function applyBackup(
   const merging = begin('merging');
   await status.setRestoring(true);
   await stores.badges.batch(async () => {
-    await restoreExtras(stores, extras);
+    await restoreExtras(stores, manifest.extras);
     await restoreVisits(stores, visits, merging);
     const held = stores.log.history().flatMap(visit => visit.photos.map(({ id }) => id));
     await eachWatched(
@@ -84,5 +84,11 @@ export async function applyBackup(
       id => restorePhoto(stores.device, reader, id),
     );
   });
-  await status.setRestoring(false);
+  // On a new phone, the file that its whole log came from is that log's last backup.
+  const isOwnBackup = !manifest.snapshot && stores.log.history().length === visits.size;
+  const isComplete = preview.gaps.records + preview.gaps.photos === 0;
+  await status.update(({ lastBackup }) => ({
+    lastBackup: lastBackup ?? (isOwnBackup ? { at: manifest.createdAt, isComplete } : null),
+    isRestoring: false,
+  }));
 }

@@ -1,6 +1,6 @@
 import type { FileRef } from '../../device/archiver';
 import type { Conflict } from '../../domain/backup/conflicts';
-import { parseVisit, photoName, type Extras } from '../../domain/backup/format';
+import { parseVisit, photoName, type Manifest } from '../../domain/backup/format';
 import { RestorePreview, type Gains } from '../../domain/backup/preview';
 import type { Instant } from '../../domain/time';
 import type { Visit } from '../../domain/visits/visit';
@@ -29,7 +29,7 @@ export interface Preview {
 export interface Inspected {
   preview: Preview;
   reader: BackupReader;
-  extras: Extras;
+  manifest: Manifest;
   visits: Map<string, Visit>;
   /** The ids of the photos whose files are to be copied. */
   photoIds: Set<string>;
@@ -85,7 +85,7 @@ export async function inspectBackup(
   return {
     preview: { createdAt, inFile, gains, conflicts, gaps },
     reader,
-    extras,
+    manifest,
     visits,
     photoIds,
   };

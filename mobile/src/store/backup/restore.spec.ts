@@ -163,6 +163,20 @@ it('makes one park of a name that was added on both phones', async () => {
   expect(phones[0].log.getState().ledger.parks).toMatchObject({ [parks[0].id]: { visits: 2 } });
 });
 
+it('counts the file as the last backup only of a log that came from it alone', async () => {
+  const file = await backupOf(await usedApp());
+  const phones = [await launch(), await launch()];
+  setClock('2026-06-01T12:00+09:00');
+  await phones[1].visits.checkIn(DISNEYSEA);
+
+  await Promise.all(phones.map(phone => restoreInto(phone, file)));
+
+  expect(phones.map(({ backupStatus }) => backupStatus.getState().lastBackup)).toEqual([
+    { at: '2026-05-04T03:00:00.000Z', isComplete: true },
+    null,
+  ]);
+});
+
 it('leaves Pro and the consent to share as the phone has them', async () => {
   const app = await launch();
   await app.settings.set({ isPro: true, sharePhotosOptIn: true });
