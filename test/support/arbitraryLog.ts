@@ -79,7 +79,7 @@ export const arbitraryLog = fc.record({
   ),
   settings: fc.record({
     language: fc.constantFrom('system', 'ja', 'en'),
-    themeColor: fc.constantFrom('blue', 'red'),
+    themeColor: fc.constantFrom('blue', 'lime'),
     dailyPhotosEnabled: fc.boolean(),
   }),
 });

@@ -37,7 +37,7 @@ export async function usedApp(pastVisits = 2) {
   await app.credits.update(() => ({ [TAKABISHA]: { addedAt: FIRST_BADGE.earnedAt } }));
   await app.badges.update(() => ({ earnedBadges: [FIRST_BADGE] }));
   await app.badges.batch(async () => undefined);
-  await app.settings.set({ language: 'ja', themeColor: 'red', dailyPhotosEnabled: false });
+  await app.settings.set({ language: 'ja', themeColor: 'lime', dailyPhotosEnabled: false });
   return Object.assign(app, { visitId, rideId, ownId, photo });
 }
 
