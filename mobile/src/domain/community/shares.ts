@@ -63,19 +63,22 @@ export function remoteKeyOf(key: string, photoId: string, uploadId: string): str
 
 /** Null when the server can't have the photo. A queued one may have arrived with its answer lost. */
 export function idToWithdraw(photo: SharedPhoto, share: Share | undefined): string | null {
-  if (share) {
-    return share.state === 'withdrawn' ? null : share.uploadId;
+  if (share && share.state !== 'withdrawn') {
+    return share.uploadId;
   }
   if (photo.sharedRemoteKey === null) {
     return null;
   }
-  return photoIdSchema.safeParse(photo.sharedRemoteKey.split(ID_MARK)[1]).data ?? photo.id;
+  const id = photoIdSchema.safeParse(photo.sharedRemoteKey.split(ID_MARK)[1]).data ?? photo.id;
+  return id === share?.uploadId ? null : id;
 }
 
 /** Why a queued photo has not gone yet. */
 export type Wait = 'signIn' | 'otherAccount' | 'offline' | 'limit' | 'turn';
 
 export type ShareStatus =
-  | { state: 'private' | 'withdrawing' | 'sending' | 'shared' }
+  | { state: 'private' | 'withdrawing' | 'sending' }
+  /** A backup can't tell whether the photo was withdrawn after it was made. */
+  | { state: 'shared'; knownFrom?: 'backup' }
   | { state: 'waiting'; wait: Wait }
   | { state: 'failed'; failure: Failure };

@@ -33,7 +33,7 @@ export const account = {
   account: {
     title: 'Account',
     signInHint: 'To share photos and restore purchases',
-    signedIn: 'Signed in. Your log stays on this phone.',
+    signedIn: 'Signed in',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutMessage: 'Your log and Pro stay on this phone, and photos you shared stay shared.',
@@ -56,7 +56,7 @@ export const account = {
     noneHint: 'New photos arrive each day, while you’re online.',
     options: 'Report or block',
     report: 'Report this photo',
-    reportHint: 'Hides it for you, and tells the moderators',
+    reportHint: 'Hides it and tells the moderators',
     reportTitle: 'What’s wrong with it?',
     reasons: {
       offensive: 'Offensive or unsafe',
@@ -67,7 +67,7 @@ export const account = {
     },
     reported: 'Reported. You won’t see it again.',
     block: 'Block this person',
-    blockHint: 'Hides every photo they share. They aren’t told.',
+    blockHint: 'Hides all their photos from you',
     blocked: 'Their photos are hidden',
     blockedPeople: 'Blocked people',
     people_one: '{{count, number}} person',
@@ -109,6 +109,8 @@ export const account = {
     ownPark: 'Photos from a park you added yourself can’t be shared.',
     untouched: 'This photo’s sharing record can’t be opened, so it was left as it is.',
     mine: 'Your shared photos',
+    failedCount: '{{number, number}} could not be shared',
+    queuedCount: '{{number, number}} waiting',
     mineEmpty: 'Nothing shared yet',
     mineEmptyHint: 'Open a photo in one of your visits, and choose “Share with the community”.',
     states: {
@@ -122,6 +124,7 @@ export const account = {
       withdrawing: 'Any copy on the server goes as soon as it can be reached.',
       sending: 'Without its location data.',
       shared: 'It may appear in other people’s daily photos.',
+      backup: 'It was shared when your backup was made.',
       tomorrow: 'Others can see it from 4:00 on the day after your visit.',
     },
     waits: {

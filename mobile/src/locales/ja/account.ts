@@ -36,7 +36,7 @@ export const account: Translation<typeof english> = {
   account: {
     title: 'アカウント',
     signInHint: '写真の投稿と購入の復元に使います',
-    signedIn: 'サインイン中。記録はこの端末に保存されます。',
+    signedIn: 'サインイン中',
     signOut: 'サインアウト',
     signOutTitle: 'サインアウトしますか？',
     signOutMessage: '記録とProはこの端末に残ります。投稿済みの写真は公開されたままです。',
@@ -51,7 +51,7 @@ export const account: Translation<typeof english> = {
     title: 'コミュニティ',
     today: '今日のみんなの写真',
     daily: 'みんなの写真',
-    dailyHint: 'ホームに日替わりで表示します',
+    dailyHint: 'ホームに日替わりで表示',
     open: 'みんなの写真 {{number}}枚目',
     photoOf: '{{park}}の写真',
     viewPark: 'パークを見る',
@@ -59,7 +59,7 @@ export const account: Translation<typeof english> = {
     noneHint: 'オンラインのときに、毎日新しい写真が届きます。',
     options: '報告・ブロック',
     report: 'この写真を報告',
-    reportHint: '非表示にして、運営に知らせます',
+    reportHint: '運営に知らせて非表示に',
     reportTitle: '報告の理由',
     reasons: {
       offensive: '不快・危険な内容',
@@ -70,7 +70,7 @@ export const account: Translation<typeof english> = {
     },
     reported: '報告しました。今後は表示されません。',
     block: 'この投稿者をブロック',
-    blockHint: '写真をすべて非表示にします。相手には通知されません。',
+    blockHint: 'この人の写真をすべて非表示に',
     blocked: 'この投稿者の写真を非表示にしました',
     blockedPeople: 'ブロック中の投稿者',
     people_other: '{{count, number}}人',
@@ -80,7 +80,7 @@ export const account: Translation<typeof english> = {
   },
   sharing: {
     optIn: '写真の投稿',
-    optInHint: '選んだ写真だけを投稿します',
+    optInHint: '選んだ写真だけを投稿',
     optInFirst: '先にマイページで「写真の投稿」をオンにしてください。',
     optedIn: '記録の写真を開くと投稿できます',
     optOutTitle: '写真の投稿をオフにしますか？',
@@ -88,13 +88,13 @@ export const account: Translation<typeof english> = {
     optOut: 'オフにする',
     termsTitle: '投稿する前に',
     terms: {
-      choice: '投稿するのは選んだ写真だけ',
+      choice: '1枚ずつ選んで投稿',
       choiceHint: '自動で投稿されることはなく、いつでも取り下げられます。',
       seen: 'だれでも見られます',
       seenHint: 'パーク名と日付が表示されます。名前は出ず、位置情報は削除されます。',
       later: '当日は公開されません',
       laterHint: '公開は来園翌日の4:00から。今いる場所は知られません。',
-      rules: '自分で撮った写真を、マナーを守って',
+      rules: '自分で撮った写真だけ',
       rulesHint:
         '同意のない人物、不快な内容、宣伝は禁止です。違反した写真は削除され、投稿できなくなることがあります。',
     },
@@ -109,6 +109,8 @@ export const account: Translation<typeof english> = {
     ownPark: '自分で追加したパークの写真は投稿できません。',
     untouched: 'この写真の投稿データを開けないため、変更せずに残しています。',
     mine: '投稿した写真',
+    failedCount: '失敗{{number, number}}枚',
+    queuedCount: '送信待ち{{number, number}}枚',
     mineEmpty: 'まだ投稿していません',
     mineEmptyHint: '記録の写真を開いて、「みんなの写真に投稿」を選んでください。',
     states: {
@@ -122,6 +124,7 @@ export const account: Translation<typeof english> = {
       withdrawing: 'サーバーに接続でき次第、取り下げます。',
       sending: '位置情報を除いて送信しています。',
       shared: '「みんなの写真」に日替わりで表示されます。',
+      backup: 'バックアップの時点で投稿済みの写真です。',
       tomorrow: '来園翌日の4:00から公開されます。',
     },
     waits: {

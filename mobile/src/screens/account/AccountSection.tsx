@@ -38,7 +38,7 @@ export default function AccountSection(): ReactElement {
       <Section title={t('account.title')}>
         {account ? (
           <>
-            <ListRow icon="account-circle" title={account.email} subtitle={t('account.signedIn')} />
+            <ListRow icon="account-circle" title={t('account.signedIn')} subtitle={account.email} />
             <ListRow icon="logout" title={t('account.signOut')} onPress={handleSignOut} />
             <ListRow
               icon="account-remove-outline"

@@ -56,7 +56,10 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   }
 
   function handleSignedIn(): void {
-    showToast({ message: t('signIn.done') });
+    // A screen that asked for sign-in carries on at once, and a toast would cover its controls.
+    if (!navigation.canGoBack()) {
+      showToast({ message: t('signIn.done') });
+    }
     leave();
   }
 

@@ -8,15 +8,19 @@ import { showToast } from '../../components/feedback/toast';
 import SwitchRow from '../../components/forms/SwitchRow';
 import Section from '../../components/layout/Section';
 import ListRow from '../../components/ListRow';
+import { useFormat } from '../../hooks/useFormat';
 import { useStores } from '../../hooks/useStores';
 import { askToAcceptTerms } from './askToAcceptTerms';
 
 export default function CommunitySettings(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
   const { settings, photoSharing, dailyPhotos } = useStores();
   const { dailyPhotosEnabled, sharePhotosOptIn } = useStore(settings);
   const blockedTags = useStore(dailyPhotos, state => state.blockedTags);
+  const failed = useStore(photoSharing, state => state.count('failed'));
+  const queued = useStore(photoSharing, state => state.count('queued'));
 
   async function handleOptIn(): Promise<void> {
     if (await askToAcceptTerms()) {
@@ -58,6 +62,11 @@ export default function CommunitySettings(): ReactElement {
       <ListRow
         icon="cloud-upload-outline"
         title={t('sharing.mine')}
+        subtitle={format.line(
+          failed > 0 && t('sharing.failedCount', { number: failed }),
+          queued > 0 && t('sharing.queuedCount', { number: queued }),
+        )}
+        highlight={failed > 0 ? 'danger' : undefined}
         onPress={() => navigation.navigate('SharedPhotos')}
       />
       {blockedTags.length > 0 && (

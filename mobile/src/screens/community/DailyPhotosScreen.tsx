@@ -64,6 +64,7 @@ export default function DailyPhotosScreen({
       first={route.params.photoKey}
       keyOf={({ key }) => key}
       uriOf={({ key }) => dailyPhotos.uriOf(key, 'image')}
+      thumbnailOf={({ key }) => dailyPhotos.uriOf(key, 'thumbnail')}
       captionOf={({ takenOn }) => format.date(takenOn, 'short')}
       empty={
         <EmptyState

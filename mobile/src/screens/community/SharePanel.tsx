@@ -62,6 +62,9 @@ export default function SharePanel({ visit, photo }: SharePanelProps): ReactElem
       case 'failed':
         return t(`sharing.failures.${status.failure}`);
       case 'shared':
+        if (status.knownFrom) {
+          return t('sharing.hints.backup');
+        }
         return t(isDayOver(visit, Date.now()) ? 'sharing.hints.shared' : 'sharing.hints.tomorrow');
       default:
         return t(state === 'sending' ? 'sharing.hints.sending' : 'sharing.hints.withdrawing');

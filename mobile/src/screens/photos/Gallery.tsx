@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/layout/Screen';
@@ -16,6 +16,8 @@ interface GalleryProps<T> {
   first: string;
   keyOf: (photo: T) => string;
   uriOf: (photo: T) => string;
+  /** A small copy, which shows while the photo loads. */
+  thumbnailOf: (photo: T) => string;
   captionOf: (photo: T) => string;
   /** For the top bar. */
   renderAction: (photo: T) => ReactNode;
@@ -30,6 +32,7 @@ export default function Gallery<T>({
   first,
   keyOf,
   uriOf,
+  thumbnailOf,
   captionOf,
   renderAction,
   renderPanel,
@@ -65,7 +68,15 @@ export default function Gallery<T>({
           <View key={keys[index]} style={styles.fill}>
             {/* A full-size photo is heavy, so only the neighbours are decoded. */}
             {Math.abs(index - page) <= 1 && (
-              <ZoomablePicture uri={uriOf(each)} label={positionOf(index)} />
+              <>
+                <Image
+                  aria-hidden
+                  source={{ uri: thumbnailOf(each) }}
+                  resizeMode="contain"
+                  style={StyleSheet.absoluteFill}
+                />
+                <ZoomablePicture uri={uriOf(each)} label={positionOf(index)} />
+              </>
             )}
           </View>
         ))}

@@ -35,6 +35,7 @@ function PhotoViewerScreen({ visit, params }: VisitScreenProps<'PhotoViewer'>): 
       first={params.photoId}
       keyOf={({ id }) => id}
       uriOf={photoFiles.uriOf}
+      thumbnailOf={photoFiles.thumbnailUriOf}
       captionOf={({ takenAt }) =>
         format.line(format.date(visit.date, 'short'), format.time(takenAt, visit.timeZone))
       }

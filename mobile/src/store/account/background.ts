@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { BackendError } from '../../api/backendError';
 import type { Device } from '../../device/device';
 import type { Unsubscribe } from '../../device/system';
+import { pauseLeft, type Pause } from '../../domain/community/pause';
 import { DAY, MINUTE, SECOND } from '../../domain/time';
 import type { ReadonlyStore } from '../recordStore';
 
@@ -27,11 +28,10 @@ function createJob(step: Step, canRun: () => boolean): () => void {
   let isRunning = false;
   let wasWoken = false;
   let failures = 0;
-  let notBefore = 0;
+  let pause: Pause | undefined;
 
   function backOff(error: unknown): number {
-    const asked = error instanceof BackendError ? error.retryAfterMs : 0;
-    notBefore = asked && Date.now() + asked;
+    pause = { from: Date.now(), ms: error instanceof BackendError ? error.retryAfterMs : 0 };
     return Math.min(BACK_OFF.first * 2 ** failures++, BACK_OFF.longest);
   }
 
@@ -63,8 +63,9 @@ function createJob(step: Step, canRun: () => boolean): () => void {
     if (isRunning || !canRun()) {
       return;
     }
-    if (notBefore > Date.now()) {
-      wakeIn(notBefore - Date.now());
+    const left = pauseLeft(pause, Date.now());
+    if (left > 0) {
+      wakeIn(left);
     } else {
       void run();
     }

@@ -2,7 +2,12 @@ import { LIMITS } from '@hanken/contract';
 import { chunk, noop } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
-import type { Share, SharedPhoto, ShareStatus } from '../../domain/community/shares';
+import {
+  idToWithdraw,
+  type Share,
+  type SharedPhoto,
+  type ShareStatus,
+} from '../../domain/community/shares';
 import { Refusal } from '../../domain/refusal';
 import type { Visit } from '../../domain/visits/visit';
 import { withdrawalKey } from '../../storage/shareRecords';
@@ -15,6 +20,7 @@ import { createUploader } from './uploader';
 export interface SharingState {
   /** A new function whenever its answer for any photo may have changed. */
   statusOf(photo: SharedPhoto): ShareStatus;
+  count(state: Share['state']): number;
 }
 
 export interface SharingStore extends ReadonlyStore<SharingState> {
@@ -35,7 +41,10 @@ export interface SharingStore extends ReadonlyStore<SharingState> {
 
 export function createSharingStore(online: Online): SharingStore {
   const { backend, background, session, settings, catalog, log } = online;
-  const stateOf = (): SharingState => ({ statusOf: photo => statusOf(photo) });
+  const stateOf = (): SharingState => ({
+    statusOf: photo => statusOf(photo),
+    count: state => [...book.shares.values()].filter(share => share.state === state).length,
+  });
   const { setState, ...store } = createStore(stateOf);
   const publish = (): void => setState(stateOf());
   const book = new ShareBook(online, publish);
@@ -54,9 +63,11 @@ export function createSharingStore(online: Online): SharingStore {
     const share = book.shares.get(photo.id);
     switch (share?.state) {
       case undefined:
-        return { state: photo.sharedRemoteKey === null ? 'private' : 'shared' };
       case 'withdrawn':
-        return { state: book.withdrawals.has(share.uploadId) ? 'withdrawing' : 'private' };
+        if (idToWithdraw(photo, share)) {
+          return { state: 'shared', knownFrom: 'backup' };
+        }
+        return { state: share && book.withdrawals.has(share.uploadId) ? 'withdrawing' : 'private' };
       case 'queued': {
         const wait = uploader.waitOf(share);
         return wait ? { state: 'waiting', wait } : { state: 'sending' };
@@ -153,7 +164,7 @@ export function createSharingStore(online: Online): SharingStore {
       const restored = log
         .history()
         .flatMap(({ photos }) => photos)
-        .filter(({ id, sharedRemoteKey }) => sharedRemoteKey !== null && !book.shares.has(id));
+        .filter(photo => 'knownFrom' in statusOf(photo));
       await withdraw([...known, ...restored]);
     },
   };

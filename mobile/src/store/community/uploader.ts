@@ -1,6 +1,7 @@
 import { LIMITS } from '@hanken/contract';
 import { z } from 'zod';
 import { isRefusal } from '../../api/backendError';
+import { pauseLeft, pauseSchema } from '../../domain/community/pause';
 import {
   failureOf,
   remoteKeyOf,
@@ -15,8 +16,8 @@ import { createRecordStore } from '../recordStore';
 import { setRemoteKeys } from './remoteKeys';
 import type { ShareBook } from './shareBook';
 
-/** By an account's tag: when the server told it to wait, and until when. */
-const pausesSchema = z.record(z.string(), z.object({ from: z.number(), until: z.number() }));
+/** By an account's tag. */
+const pausesSchema = z.record(z.string(), pauseSchema);
 
 export interface Uploader {
   wake(): void;
@@ -41,11 +42,7 @@ export function createUploader(
   let arePausesRead = false;
   let sending: QueuedShare | null = null;
 
-  function pauseLeft(tag: string): number {
-    const { from = 0, until = 0 } = pauses.getState()[tag] ?? {};
-    // With the clock set back, the server is a better judge than the clock.
-    return Date.now() < from ? 0 : Math.max(0, until - Date.now());
-  }
+  const pauseOf = (tag: string): number => pauseLeft(pauses.getState()[tag], Date.now());
 
   function sender(): Account | null {
     return settings.getState().sharePhotosOptIn ? session.getState().account : null;
@@ -94,7 +91,7 @@ export function createUploader(
         throw error;
       }
       if (error.status === 429) {
-        const pause = { from: Date.now(), until: Date.now() + error.retryAfterMs };
+        const pause = { from: Date.now(), ms: error.retryAfterMs };
         await pauses.update(others => ({ ...others, [tag]: pause }));
       }
       await settle({ ...share, state: 'failed', failure: failureOf(error.code) });
@@ -120,14 +117,14 @@ export function createUploader(
     if (!next) {
       return;
     }
-    if (pauseLeft(account.tag) === 0) {
+    if (pauseOf(account.tag) === 0) {
       setSending(next[1]);
       await send(account, ...next).finally(() => {
         book.sendToBack(next[0]);
         setSending(null);
       });
     }
-    return pauseLeft(account.tag);
+    return pauseOf(account.tag);
   });
   session.subscribe(wake);
   pauses.subscribe(onChange);
@@ -143,7 +140,7 @@ export function createUploader(
       if (!background.connection.getState().isOnline) {
         return 'offline';
       }
-      if (pauseLeft(share.tag) > 0) {
+      if (pauseOf(share.tag) > 0) {
         return 'limit';
       }
       return share === sending ? null : 'turn';

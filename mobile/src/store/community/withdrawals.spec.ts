@@ -135,13 +135,14 @@ describe('a log restored on another phone', () => {
     await app.photoSharing.share(visit, photo);
     await pass();
     const other = await restoredFrom(app, app.log.visit(visit.id));
-    expect([states(other, visit), app.backend.photos.size]).toEqual([['shared', 'shared'], 2]);
+    expect(states(other, visit)).toEqual(['shared: backup', 'shared: backup']);
+    expect(app.backend.photos.size).toBe(2);
     await remove(other, visit);
     await pass();
     expect(app.backend.photos.size).toBe(0);
   });
 
-  it('shares a photo whose id was spent, on Retry', async () => {
+  it('shares a withdrawn photo on Retry, which the first phone can withdraw again', async () => {
     const { app, visit, photo } = await withShared(1);
     await app.photoSharing.withdraw(photo);
     const other = await restoredFrom(app, visit);
@@ -152,6 +153,12 @@ describe('a log restored on another phone', () => {
       await pass();
       expect(states(other, visit)).toEqual([state]);
     }
+
+    await seed(app, [other.log.visit(visit.id)]);
+    expect(states(app, visit)).toEqual(['shared: backup']);
+    await deleteVisit(app, visit);
+    await pass();
+    expect(app.backend.photos.size).toBe(0);
   });
 });
 
