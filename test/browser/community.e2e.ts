@@ -203,3 +203,12 @@ test('a reported photo and a blocked person stay hidden', async ({ app, page }) 
   await openTab(page, 'Home');
   await expect(tiles(page)).toHaveCount(2);
 });
+
+test('a community photo leads to its park', async ({ app, page }) => {
+  await app.open();
+  await tiles(page).first().click();
+  const link = button(page, /View park$/);
+  const [, park] = (await link.innerText()).split('\n');
+  await link.click();
+  await expect(page.getByRole('heading', { name: park, exact: true })).toBeVisible();
+});

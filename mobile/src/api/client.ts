@@ -73,7 +73,8 @@ export function createClient(apiUrl: string): Backend {
     async upload(token, fields, uri) {
       const form = new FormData();
       Object.entries(fields).forEach(([name, value]) => form.append(name, value));
-      form.append(PHOTO_FIELD, { uri, name: 'photo.jpg', type: 'image/jpeg' });
+      // React Native's FormData takes a file by its address, where the standard one takes a Blob.
+      form.append(PHOTO_FIELD, { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
       const options = { ...bearer(token), timeout: TRANSFER_TIMEOUT };
       return (await answerOf(http.postForm(PATHS.photos, form, options), uploadedSchema.parse)).key;
     },

@@ -114,12 +114,6 @@ export function createSharingStore(online: Online): SharingStore {
 
   log.beforeDeletingPhotos(queueWithdrawal);
   [session, background.connection].forEach(each => each.subscribe(publish));
-  // Restoring a backup can opt out too.
-  settings.subscribe((now, before) => {
-    if (before.sharePhotosOptIn && !now.sharePhotosOptIn) {
-      emptyQueue().catch(noop);
-    }
-  });
 
   return {
     ...store,
