@@ -42,3 +42,6 @@ export const PAPER = { white: '#FFFFFF', ink: '#111827', faint: '#5B6472', rule:
 export const FESTIVE = ['#FDE85A', '#FF7A9C', '#6EF0DA', '#FFFFFF', '#FFA23E', '#8FB4FF'];
 
 export const STAMP_INKS = ['#B8122F', '#1A3FB0', '#07614A', '#5323B5', '#A8400A'];
+
+/** The evening sky, from the top down. */
+export const DUSK = ['#3B2A8C', '#6A35A3', '#A83F9E', '#E2557F', '#FA8660', '#FFB457'];

@@ -1,7 +1,17 @@
+import type { Period } from '../../domain/stats/period';
+import type { PageName } from '../../domain/wrapped/wrapped';
+import WrappedScreen from '../../screens/wrapped/WrappedScreen';
+import { RISING, Stack } from '../stack';
+
 export type WrappedParams = {
-  /** A period is `YYYY` or `YYYY-MM`, or empty for all time. */
-  Wrapped: { period?: string };
-  Share: { visitId: string } | { period: string };
+  /** Without a year or a month, the user chooses one. */
+  Wrapped: { period?: Period };
+  /** With a page, it opens on that page of the period's Wrapped. */
+  Share: { visitId: string } | { period: Period; page?: PageName };
 };
 
-export const wrappedRoutes = null;
+export const wrappedRoutes = (
+  <Stack.Group screenOptions={RISING}>
+    <Stack.Screen name="Wrapped" component={WrappedScreen} />
+  </Stack.Group>
+);

@@ -17,6 +17,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsPro } from '../../hooks/usePro';
 import { UNKNOWN } from '../../locales/format';
 import { space } from '../../theme/tokens';
+import WrappedBanner from '../wrapped/WrappedBanner';
 import CompletionCard from './CompletionCard';
 import GenreCard from './GenreCard';
 import PeriodSheet from './PeriodSheet';
@@ -93,6 +94,10 @@ export default function StatsScreen(): ReactElement {
         <>
           <RankingCard name="parks" stats={overview} period={period} />
           <GenreCard genres={overview.genres} />
+          <WrappedBanner
+            period={period}
+            onPress={() => navigation.navigate('Wrapped', { period })}
+          />
         </>
       )}
       <PrefectureCard ledger={ledger} note={ofAllTime} />

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlaces } from '../../../hooks/useLog';
+import { FESTIVE, SCHEMES } from '../../../theme/artwork';
+import Confetti from '../../share/art/Confetti';
+import Firework from '../../share/art/Firework';
+import Box from '../../share/poster/Box';
+import Count from '../../share/poster/Count';
+import { MARGIN, usePick } from '../../share/poster/frame';
+import Poster from '../../share/poster/Poster';
+import Print from '../../share/poster/Print';
+import Rise from '../../share/poster/Rise';
+import Masthead from './Masthead';
+import type { PageProps } from './page';
+
+const scheme = SCHEMES.night;
+
+export default function FirstsPage({ wrapped: { period, stats } }: PageProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const places = usePlaces();
+  const pick = usePick();
+  const groups = [
+    { kind: 'parks', steps: stats.newParks, find: places.park, color: scheme.pop },
+    { kind: 'coasters', steps: stats.newCoasters, find: places.attraction, color: FESTIVE[2] },
+  ] as const;
+  const art = (
+    <>
+      <Confetti kind="stars" colors={[scheme.soft, FESTIVE[5]]} height={pick(320, 120)} />
+      <Firework
+        {...pick({ x: 232, y: 172, scale: 1.05 }, { x: 306, y: 66, scale: 0.62 })}
+        color={scheme.pop}
+      />
+      <Firework
+        {...pick({ x: 66, y: 132, scale: 0.58 }, { x: 206, y: 78, scale: 0.28 })}
+        color={FESTIVE[1]}
+      />
+      <Firework
+        {...pick({ x: 96, y: 258, scale: 0.42 }, { x: 346, y: 158, scale: 0.24 })}
+        color={FESTIVE[2]}
+      />
+    </>
+  );
+  return (
+    <Poster scheme={scheme} art={art}>
+      <Masthead period={period} />
+      <Box
+        top={pick(312, 104)}
+        bottom={16}
+        left={MARGIN}
+        gap={pick(20, 14)}
+        justifyContent="center">
+        <Print text={t('wrapped.firsts.lead')} size={pick(30, 22)} />
+        {groups
+          .filter(({ steps }) => steps.length > 0)
+          .map(({ kind, steps, find, color }, index) => (
+            <Rise key={kind} order={1 + 2 * index}>
+              <Box row alignItems="flex-start">
+                <Box width={88}>
+                  <Count value={steps.length} size={64} width={78} color={color} />
+                </Box>
+                <Box gap={2} paddingTop={5}>
+                  <Print
+                    text={t(`wrapped.firsts.${kind}`, { count: steps.length })}
+                    size={17}
+                    width={224}
+                    color={color}
+                  />
+                  {steps.slice(0, pick(3, 2)).map(({ id }) => (
+                    <Print
+                      key={id}
+                      light
+                      text={format.name(find(id))}
+                      size={13}
+                      width={224}
+                      lines={2}
+                      leading={1.25}
+                    />
+                  ))}
+                </Box>
+              </Box>
+            </Rise>
+          ))}
+      </Box>
+    </Poster>
+  );
+}
