@@ -10,6 +10,7 @@ import { createBackup, type BackupStores } from './backup/backupFeature';
 import { createCore, type CoreStores } from './coreStores';
 import { createExplore, type ExploreStores } from './explore/exploreFeature';
 import { createPro, type ProEnvironment, type ProStores } from './pro/proFeature';
+import { createShare, type ShareStores } from './share/shareFeature';
 import { createTransfer, type TransferStores } from './transfer/transferFeature';
 
 /** What an entry point hands in. */
@@ -19,6 +20,7 @@ export type Stores = CoreStores &
   ProStores &
   AccountStores &
   ExploreStores &
+  ShareStores &
   TransferStores &
   BackupStores;
 
@@ -35,12 +37,13 @@ export function createApp(environment: Environment, restart: () => void): Applic
   const account = createAccount(core.stores, environment);
   const base = { ...core.stores, ...pro.stores, ...account.stores };
   const explore = createExplore(base);
+  const share = createShare(base);
   const transfer = createTransfer(base);
   const backup = createBackup(base, restart);
-  const others = [pro, account, explore, transfer, backup];
+  const others = [pro, account, explore, share, transfer, backup];
 
   return {
-    stores: { ...base, ...explore.stores, ...transfer.stores, ...backup.stores },
+    stores: { ...base, ...explore.stores, ...share.stores, ...transfer.stores, ...backup.stores },
 
     async open() {
       await Promise.all(others.map(feature => feature.prepare?.()));

@@ -1,5 +1,6 @@
 import type { Period } from '../../domain/stats/period';
 import type { PageName } from '../../domain/wrapped/wrapped';
+import ShareScreen from '../../screens/share/ShareScreen';
 import WrappedScreen from '../../screens/wrapped/WrappedScreen';
 import { RISING, Stack } from '../stack';
 
@@ -13,5 +14,6 @@ export type WrappedParams = {
 export const wrappedRoutes = (
   <Stack.Group screenOptions={RISING}>
     <Stack.Screen name="Wrapped" component={WrappedScreen} />
+    <Stack.Screen name="Share" component={ShareScreen} />
   </Stack.Group>
 );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { PAPER } from '../../../theme/artwork';
 import Box from './Box';
-import { SchemeContext, useScheme } from './frame';
+import OnPaper from './OnPaper';
 
 interface TicketProps {
   width: number;
@@ -20,11 +20,10 @@ const TEAR = 2 * (NOTCH + LAP);
 
 /** White paper whose notches are real holes, through which the artwork shows. */
 export default function Ticket({ width, padding, stub, children }: TicketProps): ReactElement {
-  const scheme = useScheme();
   const half = { backgroundColor: PAPER.white, paddingHorizontal: padding };
   const notch = `a${NOTCH} ${NOTCH} 0 0 0 0`;
   return (
-    <SchemeContext value={{ ...scheme, ground: PAPER.white, ink: PAPER.ink, pop: scheme.deep }}>
+    <OnPaper>
       <Box width={width}>
         <Box
           {...half}
@@ -61,6 +60,6 @@ export default function Ticket({ width, padding, stub, children }: TicketProps):
           {stub}
         </Box>
       </Box>
-    </SchemeContext>
+    </OnPaper>
   );
 }

@@ -1,0 +1,84 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import ProLock from '../../components/ProLock';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { radius, space } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { DEFAULT_OPTIONS, type CardOptions, type CardProps } from './cards/card';
+import { WIDTH } from './poster/frame';
+import PosterFrame from './poster/PosterFrame';
+import { TEMPLATES, type Template } from './templates';
+
+interface TemplateStripProps extends Pick<CardProps, 'material'> {
+  chosen: Template;
+  onChoose: (template: Template) => unknown;
+}
+
+const SIDE = 66;
+const options: CardOptions = { ...DEFAULT_OPTIONS, format: 'square' };
+
+export default function TemplateStrip({
+  material,
+  chosen,
+  onChoose,
+}: TemplateStripProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const miniatures = useMemo(
+    () =>
+      TEMPLATES.filter(({ count }) => count?.({ material, options }) !== 0).map(template => ({
+        template,
+        picture: (
+          <PosterFrame format="square" width={SIDE} pixels={WIDTH} cornerRadius={radius.tag}>
+            <template.Card material={material} options={options} index={0} />
+          </PosterFrame>
+        ),
+      })),
+    [material],
+  );
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('shareCard.template')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.row}>
+      {miniatures.map(({ template, picture }) => (
+        <Touchable
+          key={template.name}
+          role="radio"
+          aria-checked={template === chosen}
+          onPress={() => onChoose(template)}
+          style={styles.choice}>
+          <View
+            aria-hidden
+            style={[
+              styles.ring,
+              { borderColor: palette[template === chosen ? 'text' : 'ground'] },
+            ]}>
+            {picture}
+          </View>
+          <Text
+            centered
+            variant="caption"
+            color={template === chosen ? 'text' : 'secondary'}
+            maxFontSizeMultiplier={1.3}>
+            {t(`shareCard.templates.${template.name}`)}
+          </Text>
+          {template.isPro && <ProLock compact style={styles.lock} />}
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  row: { gap: space.xs, paddingHorizontal: space.lg },
+  choice: { width: SIDE + 10, alignItems: 'center', gap: space.xs },
+  ring: { padding: 2, borderWidth: 2, borderRadius: radius.control },
+  lock: { position: 'absolute', top: 0, right: 0, borderWidth: 1.5 },
+});
