@@ -26,7 +26,7 @@ async function backUp({ app, page }) {
 }
 
 function restore({ app, page }, bytes: Uint8Array) {
-  return app.chooseFiles(button(page, /^Restore from a backup/), asFile(bytes));
+  return app.chooseFiles(button(page, /^Restore a backup/), asFile(bytes));
 }
 
 /** What the sample's phone holds, read from under the app: each record, or each file's hash. */
@@ -99,7 +99,7 @@ test('a cut-off file is refused, and a conflict is shown and changes nothing', a
   const before = await logOn(page);
   await restore({ app, page }, file.subarray(0, file.length / 2));
   await expect(page.getByText(/cut short or damaged/)).toBeVisible();
-  await expect(button(page, /^Restore from a backup/)).toHaveAttribute('aria-busy', 'false');
+  await expect(button(page, /^Restore a backup/)).toHaveAttribute('aria-busy', 'false');
 
   const files = unzipSync(file);
   const visits = JSON.parse(strFromU8(files['visits-1.json']));

@@ -43,7 +43,7 @@ export const backup: Translation<typeof english> = {
     waiting: '記録は自動でコピーされます',
     paused: '前回のコピーを守るため停止中',
     failed: '最新の変更をコピーできませんでした',
-    hint: 'iCloudやGoogleのバックアップがオンなら、新しい端末に記録が引き継がれます。Googleのバックアップに写真は含まれません。',
+    hint: 'iCloudやGoogleのバックアップがオンなら、新しい端末に記録が引き継がれます。Googleの場合、写真は対象外です。',
     failedHint: '端末の空き容量を確認してください。自動で再試行します。',
     stranded: '前の端末の記録を開けませんでした',
     strandedHint: 'データは残っています。アプリを最新にしてから再試行してください。',
@@ -87,7 +87,7 @@ export const backup: Translation<typeof english> = {
       newer_other: '来園{{count, number}}件は新しいバージョンが必要です',
     },
     gapHints: {
-      records: 'あとから別のバックアップも追加で復元できます。',
+      records: '別のバックアップで補えます。',
       photos: '別のバックアップで補うまで、代わりのアイコンを表示します。',
       newer: 'アプリを更新してから、もう一度復元してください。',
     },
