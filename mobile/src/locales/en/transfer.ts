@@ -65,14 +65,14 @@ export const transfer = {
     title: 'Import',
     row: 'Import a spreadsheet',
     rowHint: 'From CSV, TSV or Excel',
-    headline: 'Bring your ride list with you',
+    headline: 'Bring your ride list along',
     intro:
       'Any columns, in any order. You check what was understood before anything is added. Rows with no date become “ridden before”.',
     example: {
-      day: '17/5/2025',
+      day: '17/5/25',
       park: 'Fuji-Q',
       first: 'Fujiyama',
-      second: 'Takabisha',
+      second: 'Zokkon',
       otherPark: 'USJ',
       third: 'Jaws',
     },
@@ -107,7 +107,7 @@ export const transfer = {
     creditCount: '{{count, number}} ridden before',
 
     sheet: 'Sheet',
-    sheetOf: 'Sheet {{number}} of {{total}}. Import one at a time.',
+    sheetOf: 'Sheet {{number}} of {{total}} only',
     column: 'Column {{number}}',
     whichRole: 'What is “{{name}}”?',
     ignored: 'Not imported',

@@ -105,7 +105,7 @@ export const transfer: Translation<typeof english> = {
     creditCount: '体験済み{{count, number}}件',
 
     sheet: 'シート',
-    sheetOf: '{{total}}シート中{{number}}枚目。1枚ずつ取り込みます。',
+    sheetOf: '{{total}}シート中{{number}}枚目のみ',
     column: '{{number}}列目',
     whichRole: '「{{name}}」の内容',
     ignored: '取り込まない',

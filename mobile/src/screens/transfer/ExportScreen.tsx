@@ -35,7 +35,9 @@ export default function ExportScreen(): ReactElement {
     <Screen>
       <TopBar title={t('export.title')} />
       {counts.visits === 0 && !hasCredits ? (
-        <EmptyState icon="table-off" title={t('export.emptyTitle')} hint={t('export.emptyHint')} />
+        <Page>
+          <EmptyState icon="table" title={t('export.emptyTitle')} hint={t('export.emptyHint')} />
+        </Page>
       ) : (
         <>
           <Page>

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     borderRadius: radius.pill,
   },
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 
@@ -10,6 +10,9 @@ interface RowListProps<T> {
   renderItem: (item: T, index: number) => ReactNode;
 }
 
+/** FlashList lays out every item that it is given at once, which a lifetime's rides would stall. */
+const PAGE = 500;
+
 /** Any number of rows, which scroll with their header. */
 export default function RowList<T>({
   header,
@@ -17,10 +20,13 @@ export default function RowList<T>({
   items,
   renderItem,
 }: RowListProps<T>): ReactElement {
+  const [length, setLength] = useState(PAGE);
+  const data = useMemo(() => items.slice(0, length), [items, length]);
   return (
     <FlashList
       tabIndex={0}
-      data={items}
+      data={data}
+      onEndReached={() => setLength(data.length + PAGE)}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View style={[styles.item, styles.header]}>{header}</View>}
       ListFooterComponent={<View style={styles.item}>{footer}</View>}
