@@ -27,3 +27,8 @@ export async function answerName({ importer }, name: string, answer) {
   await importer.answer({ names: { [key]: answer } });
   return importer.getState().preview;
 }
+
+export const ridesOf = ({ list }) =>
+  list.rides.map(ride => `${ride.date} ${ride.attractionId.split('.').at(-1)} ×${ride.count}`);
+
+export const causesOf = ({ list }) => list.unresolved.map(({ row, cause }) => `${row} ${cause}`);
