@@ -2,7 +2,7 @@ import { DAY, type Instant } from '../time';
 
 export interface ProStatus {
   isPro: boolean;
-  /** The end of the period that is paid for. Null when there is none, or when it never ends. */
+  /** When Pro ends unless it renews, the store's own grace period included. Null for never. */
   expiresAt: Instant | null;
 }
 

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import type { BadgeProgress } from '../../domain/badges/progress';
 import { usePhoneDate } from '../../hooks/usePhoneDate';
+import { useIsPro } from '../../hooks/usePro';
 import { space } from '../../theme/tokens';
 import BadgeArt from './BadgeArt';
 import BadgeSheet from './BadgeSheet';
@@ -22,17 +24,27 @@ function BadgeTile(progress: BadgeProgress): ReactElement {
   const { badge, earnedAt, reached } = progress;
   const { id, conditionType, threshold, proOnly } = badge;
   const fraction = t('badges.fraction', { reached, total: threshold });
+  const title = t(`badges.titles.${id}`);
+  const caption = earnedAt
+    ? dateOf(earnedAt)
+    : t(`badges.goals.${conditionType}`, { count: threshold });
+  const isLocked = !useIsPro() && proOnly && !earnedAt;
   return (
-    <Touchable onPress={() => presentBadge(progress)} style={styles.tile}>
+    <Touchable
+      aria-label={compact([title, caption, !earnedAt && fraction, isLocked && t('pro.lock')]).join(
+        ', ',
+      )}
+      onPress={() => presentBadge(progress)}
+      style={styles.tile}>
       <View style={styles.art}>
         <BadgeArt badge={badge} isEarned={earnedAt !== null} size={80} />
-        {proOnly && !earnedAt && <ProLock compact style={styles.lock} />}
+        {isLocked && <ProLock compact style={styles.lock} />}
       </View>
       <Text variant="caption" centered>
-        {t(`badges.titles.${id}`)}
+        {title}
       </Text>
       <Text variant="detail" color="secondary" centered style={styles.small}>
-        {earnedAt ? dateOf(earnedAt) : t(`badges.goals.${conditionType}`, { count: threshold })}
+        {caption}
       </Text>
       {!earnedAt && (
         <View style={styles.bar}>

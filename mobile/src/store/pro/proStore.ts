@@ -45,7 +45,7 @@ export function createProStore(
     answer: FREE,
     isChecked: false,
   }));
-  /** Rises with each answer, so that a slow check can't undo a purchase made meanwhile. */
+  /** Rises with each question and answer, so that a slow check can't undo a later purchase. */
   let era = 0;
 
   function publish(changes: Partial<ProState> = {}): void {
@@ -82,7 +82,7 @@ export function createProStore(
   }
 
   async function check(): Promise<void> {
-    const askedIn = era;
+    const askedIn = ++era;
     publish();
     try {
       const answer = await ask(service => service.getStatus());
