@@ -14,7 +14,7 @@ const MODES: Record<BillingMode, string> = {
   succeed: 'Succeeds',
   cancelled: 'Cancelled',
   refused: 'Refused',
-  unreachable: 'Unreachable',
+  unreachable: 'Down',
 };
 
 export default function PlanSection(): ReactElement {

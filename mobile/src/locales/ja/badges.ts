@@ -20,8 +20,8 @@ export const badges: Translation<typeof english> = {
       visitCount_other: '来園{{count, number}}回',
       rideCount_other: 'ライド{{count, number}}回',
       parkCount_other: '{{count, number}}パーク',
-      coasterCount_other: 'コースター{{count, number}}機種',
-      regionComplete_other: '{{count, number}}都道府県を制覇',
+      coasterCount_other: '{{count, number}}機種に乗車',
+      regionComplete_other: '{{count, number}}都道府県',
     },
     conditions: {
       visitCount_other: '来園を{{count, number}}回記録する',

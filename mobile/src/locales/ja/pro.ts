@@ -13,14 +13,14 @@ export const pro: Translation<typeof english> = {
     ridesHint: '回数や食事、写真は、保存したあとに追加できます。',
     alreadyLogged: 'この日のこのパークは、すでに記録されています。',
     twiceTitle: '同じ日の来園をもう1件追加しますか？',
-    saveAndAdd: '保存して続けて追加',
+    saveAndAdd: '保存して次へ',
     added_other: '{{count}}件追加しました',
   },
   pro: {
     name: 'Hanken Pro',
     short: 'Pro',
     lock: 'Pro限定',
-    pitch: 'これまでのパークの思い出を、すべてひとつに。',
+    pitch: 'あの日の思い出も、\nぜんぶ半券に。',
     locked: {
       history: '7日を過ぎた記録の編集はPro限定です。',
       backfill: '過去の日付での記録はPro限定です。',

@@ -1,29 +1,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { openPaywall } from '../../components/feedback/paywall';
 import ProLock from '../../components/ProLock';
 import Text from '../../components/Text';
-import { space } from '../../theme/tokens';
+import Touchable from '../../components/Touchable';
+import type { ProFeature } from '../../domain/pro/access';
+import { useIsPro } from '../../hooks/usePro';
+import { size, space } from '../../theme/tokens';
 
-export default function LockNotice(): ReactElement {
+interface LockNoticeProps {
+  /** Null when nothing is locked. */
+  feature: ProFeature | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Tells a free user what is locked, before they try it. */
+export default function LockNotice({ feature, style }: LockNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  return (
-    <View style={styles.notice}>
+  return useIsPro() || !feature ? null : (
+    <Touchable onPress={() => openPaywall(feature)} style={[styles.notice, style]}>
       <ProLock compact />
       <Text variant="detail" color="secondary" maxFontSizeMultiplier={1.3} style={styles.text}>
-        {t('pro.locked.history')}
+        {t(`pro.locked.${feature}`)}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   notice: {
+    minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: space.sm,
-    paddingVertical: 2,
+    marginVertical: -space.sm,
   },
   text: { flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ import Touchable from '../../components/Touchable';
 import type { Visit } from '../../domain/visits/visit';
 import { useStores } from '../../hooks/useStores';
 import { useAddPhotos } from '../photos/useAddPhotos';
-import { useGuardedEdit } from './useVisitLock';
+import { useGuardedEdit } from './useGuardedEdit';
 
 interface QuickActionsProps {
   visit: Visit;

@@ -15,7 +15,7 @@ import { usePlaces } from '../../hooks/useLog';
 import { surfaces } from '../../theme/palette';
 import { size, space } from '../../theme/tokens';
 import PhotoGrid from '../photos/PhotoGrid';
-import { useGuardedEdit } from './useVisitLock';
+import { useGuardedEdit } from './useGuardedEdit';
 
 interface TimelineRowProps {
   visit: Visit;

@@ -5,12 +5,12 @@ import ChipRow from '../../components/ChipRow';
 import DateTimeChip from '../../components/forms/DateTimeChip';
 import Field from '../../components/forms/Field';
 import IconButton from '../../components/IconButton';
-import ProLock from '../../components/ProLock';
 import Text from '../../components/Text';
 import { localDateOf } from '../../domain/time';
 import { suggestedExit, withEntry, type TimesInput } from '../../domain/visits/times';
 import { LIMITS } from '../../domain/visits/visit';
 import { useStores } from '../../hooks/useStores';
+import LockNotice from './LockNotice';
 
 interface TimesFieldsProps {
   times: TimesInput;
@@ -49,9 +49,9 @@ export default function TimesFields({
             value={times.entry}
             onChange={handleEntry}
           />
-          <ProLock compact />
         </ChipRow>
       </Field>
+      <LockNotice feature="backfill" />
       <Field label={t('visit.exit')} error={errors.exit?.message}>
         <ChipRow>
           <DateTimeChip

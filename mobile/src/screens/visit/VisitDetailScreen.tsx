@@ -10,6 +10,7 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/layout/Screen';
 import TopBar from '../../components/layout/TopBar';
 import Surface from '../../components/Surface';
+import { lockOnVisit } from '../../domain/pro/access';
 import { timelineOf } from '../../domain/visits/timeline';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useStores } from '../../hooks/useStores';
@@ -20,7 +21,7 @@ import LockNotice from './LockNotice';
 import QuickActions from './QuickActions';
 import TimelineRow from './TimelineRow';
 import { useFirstRides } from './useFirstRides';
-import { useGuardedEdit, useIsLocked } from './useVisitLock';
+import { useGuardedEdit } from './useGuardedEdit';
 import VisitHeader from './VisitHeader';
 import { withVisit, type VisitScreenProps } from './withVisit';
 
@@ -33,7 +34,6 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
   const items = useMemo(() => timelineOf(visit), [visit]);
   const firstRides = useFirstRides(visit);
   const guarded = useGuardedEdit(visit);
-  const isLocked = useIsLocked(visit);
 
   async function handleDelete(): Promise<void> {
     const question = { title: t('visit.deleteTitle'), message: t('visit.deleteMessage') };
@@ -82,7 +82,7 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
         />
         <View style={[styles.actions, { marginBottom: insets.bottom }]}>
           {visit.queue && <QueueTimer visit={visit} queue={visit.queue} />}
-          {isLocked && <LockNotice />}
+          <LockNotice feature={lockOnVisit(visit, Date.now())} style={styles.lock} />
           <QuickActions visit={visit} />
         </View>
       </Surface>
@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Leaves room to scroll the last row out from under a toast.
   list: { paddingBottom: 56 },
+  lock: { justifyContent: 'center' },
   actions: {
     gap: space.sm,
     paddingHorizontal: space.md,

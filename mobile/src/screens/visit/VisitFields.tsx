@@ -14,7 +14,7 @@ import { space } from '../../theme/tokens';
 import CompanionsSheet from './CompanionsSheet';
 import DayNoteSheet from './DayNoteSheet';
 import TimesSheet from './TimesSheet';
-import { useGuardedEdit } from './useVisitLock';
+import { useGuardedEdit } from './useGuardedEdit';
 
 interface VisitFieldsProps {
   visit: Visit;

@@ -139,12 +139,8 @@ export const emblems = once((): Record<BadgeId, Emblem> => ({
     lines: 'M18 28v-4L10 9M30 28v-4l8-15M18 24h12M16 39v4M32 39v4M16 33.5h.1M32 33.5h.1',
   },
   loopTheLoop: {
-    areas:
-      circle(17.5, 15.5, 3.2) +
-      circle(24, 12, 3.2) +
-      circle(30.5, 15.5, 3.2) +
-      'M4 43v-4q11 0 20-3.5Q33 39 44 39v4Z',
-    lines: 'M24 35.5Q39 30 39 20a15 15 0 0 0-30 0q0 10 15 15.5M9 20v18M39 20v18',
+    areas: star(24, 20, 7),
+    lines: 'M3 39C21 39 37 34 37 20a13 13 0 0 0-26 0C11 34 27 39 45 39M8 39v4M40 39v4M24 37v7',
   },
   thrillSeeker: {
     areas: 'M28 3 11 27h11l-3 18 18-26H25Z',

@@ -1,12 +1,8 @@
 import { lockOnVisit } from '../../domain/pro/access';
 import type { Visit } from '../../domain/visits/visit';
-import { useIsPro, useRequirePro } from '../../hooks/usePro';
+import { useRequirePro } from '../../hooks/usePro';
 
 type Action = () => unknown;
-
-export function useIsLocked(visit: Visit): boolean {
-  return !useIsPro() && lockOnVisit(visit, Date.now()) !== null;
-}
 
 /** Puts the Paywall before a way into editing a locked visit, and carries on if Pro is bought. */
 export function useGuardedEdit(visit: Visit): (edit: Action) => Action {
