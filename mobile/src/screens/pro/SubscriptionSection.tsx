@@ -8,20 +8,17 @@ import Section from '../../components/layout/Section';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import { graceEndOf, isOutdated } from '../../domain/pro/status';
-import { localDateOf, type Instant } from '../../domain/time';
-import { useFormat } from '../../hooks/useFormat';
+import { usePhoneDate } from '../../hooks/usePhoneDate';
 import { useStores } from '../../hooks/useStores';
 import Benefits from './Benefits';
 import { useRestore } from './useRestore';
 
 export default function SubscriptionSection(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { pro, device } = useStores();
+  const { pro } = useStores();
   const { isPro, answer } = useStore(pro);
   const restore = useRestore();
-  const dateOf = (at: Instant | number): string =>
-    format.date(localDateOf(at, device.locale.timeZone()), 'short');
+  const dateOf = usePhoneDate();
 
   function describe(): string {
     if (!isPro) {
