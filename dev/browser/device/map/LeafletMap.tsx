@@ -28,8 +28,12 @@ function createMap(element: HTMLElement): L.Map {
   });
 }
 
-function boundsOf(map: L.Map): Bounds {
-  const box = map.getBounds();
+function boundsOf(map: L.Map, covered: MapCanvasProps['covered']): Bounds {
+  const { x, y } = map.getSize();
+  const box = L.latLngBounds(
+    map.containerPointToLatLng([0, covered.top]),
+    map.containerPointToLatLng([x, y - covered.bottom]),
+  );
   const showsAll = box.getEast() - box.getWest() >= 360;
   return {
     west: showsAll ? -180 : longitudeNear(box.getWest(), 0),
@@ -52,7 +56,7 @@ export default function LeafletMap({
 
   const handleMove = useEffectEvent((moved: L.Map) => {
     setCentre(moved.getCenter().lng);
-    onMove(boundsOf(moved));
+    onMove(boundsOf(moved, covered));
   });
 
   const show = useEffectEvent(({ west, south, east, north }: Bounds) => {

@@ -15,9 +15,6 @@ interface Listing {
   empty: ReactElement;
 }
 
-/** So few parks in view are named in the title, a line each. */
-const MOST_NAMED = 2;
-
 /** The parks that match what is typed, or else those in view, or with no view all of them. */
 export function useListing(typed: string, latestView: Bounds | null): Listing {
   const { t } = useTranslation();
@@ -42,10 +39,7 @@ export function useListing(typed: string, latestView: Bounds | null): Listing {
   }
   return {
     parks,
-    title:
-      count > 0 && count <= MOST_NAMED
-        ? parks.map(format.name).join('\n')
-        : t('map.inView', { count }),
+    title: count === 1 ? format.name(parks[0]) : t('map.inView', { count }),
     empty: (
       <EmptyState
         icon="map-search-outline"

@@ -30,7 +30,7 @@ export default function CompletionLink({
       ? t('search.left', { count: remaining.length, name: format.name(remaining[0]) })
       : t('search.noneLeft');
   return (
-    <Touchable aria-label={[title, fraction, left].join(', ')} onPress={onPress}>
+    <Touchable onPress={onPress}>
       <Card>
         <View style={styles.line}>
           <View style={styles.texts}>
@@ -42,7 +42,9 @@ export default function CompletionLink({
           <Text variant="button">{fraction}</Text>
           <Icon name="chevron-right" size={20} color="secondary" />
         </View>
-        <ProgressBar fraction={visited / Math.max(total, 1)} label={title} />
+        <View aria-hidden>
+          <ProgressBar fraction={visited / Math.max(total, 1)} label={title} />
+        </View>
       </Card>
     </Touchable>
   );
