@@ -83,7 +83,7 @@ export const explore: Translation<typeof english> = {
     days: '日数',
     distance: '走行 km',
     usualSeat: 'いつもの座席',
-    lastRide: '前回のライド',
+    lastRide: '前回',
     notRidden: '来園中にライドを記録すると、初めて乗った日やいつもの座席がここに表示されます。',
     riddenBefore: '乗ったことがある',
     riddenBeforeHint: '日付なしで体験済みにします。ライド数やXPは増えません。',
