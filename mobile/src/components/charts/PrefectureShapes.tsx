@@ -12,7 +12,7 @@ interface PrefectureShapesProps {
 
 /** One park of many is already plain to see, and only all of them give the full colour. */
 export function strengthOf(fraction: number): number {
-  return fraction === 1 ? 1 : 0.35 + 0.45 * fraction;
+  return fraction === 1 ? 1 : 0.52 + 0.3 * fraction;
 }
 
 const pathOf = (rings: string[]): string => rings.map(ring => `M${ring}Z`).join('');

@@ -1,7 +1,12 @@
 import { sumBy } from 'es-toolkit';
 
-/** A Latin word with the space after it, or one other character with the marks that can't start a line. */
-const UNBREAKABLE = /[!-\u024f’]+ *|[^\n][ー、。！？）」・：ァィゥェォッャュョっゃゅょ]* */gu;
+/** One character, with the marks after it that can't start a line. */
+const CLUSTER = /.[ー、。！？）」・：ァィゥェォッャュョっゃゅょ]* */gu;
+/** A word in Latin letters or in katakana, or else a cluster. */
+const UNBREAKABLE = new RegExp(
+  `[!-\u024f’]+ *|[ァ-ヶー]+[、。！？）」・：]* *|${CLUSTER.source}`,
+  'gu',
+);
 
 /** A little generous for the bold faces, so that what is reckoned to fit does. */
 function emsOf(character: string): number {
@@ -30,7 +35,7 @@ export function wrap(text: string, ems: number): string[] {
     const lines: string[] = [];
     let used = Infinity;
     for (const word of paragraph.match(UNBREAKABLE) ?? []) {
-      for (const piece of widthOf(word.trimEnd()) > ems ? [...word] : [word]) {
+      for (const piece of widthOf(word.trimEnd()) > ems ? (word.match(CLUSTER) ?? []) : [word]) {
         if (used + widthOf(piece.trimEnd()) > ems) {
           lines.push('');
           used = 0;
@@ -48,25 +53,43 @@ export interface Room {
   lines: number;
   /** The size that short text gets. */
   size: number;
+  /** Text that is still too long at this size ends in an ellipsis. */
+  smallest?: number;
 }
 
-const SMALLEST = 7;
+const HEADING = 18;
+/** Keeps rounding from breaking a word that fits exactly. */
+const SLACK = 0.01;
 /** Text shrinks this far to stay on one line before it takes more. */
 const ONE_LINE = 0.72;
 
 /** The font size at which the text fits, and its lines. Several lines are made about as long. */
-export function fit(text: string, { width, lines, size }: Room): { size: number; lines: string[] } {
+export function fit(
+  text: string,
+  { width, lines, size, smallest = 7 }: Room,
+): { size: number; lines: string[] } {
   const onOneLine = Math.min(size, width / widthOf(text));
   if (lines === 1 || onOneLine >= size * ONE_LINE) {
-    return { size: Math.max(SMALLEST, onOneLine), lines: [text] };
+    return { size: Math.max(smallest, onOneLine), lines: [text] };
   }
   const longestWord = Math.max(...(text.match(UNBREAKABLE) ?? []).map(widthOf));
-  let fitted = Math.max(size / 2, Math.min(size * 0.85, width / longestWord));
-  while (fitted > SMALLEST && wrap(text, width / fitted).length > lines) {
+  // A heading has room to grow downward; a line of a list has not.
+  const largest = size * (size >= HEADING ? 0.85 : ONE_LINE);
+  const unbroken = Math.max(size * 0.6, width / longestWord);
+  let fitted = Math.max(
+    smallest,
+    Math.min(largest, unbroken, (lines * width) / widthOf(text)) - SLACK,
+  );
+  while (fitted > smallest && wrap(text, width / fitted).length > lines) {
     fitted -= 0.5;
   }
   let ems = width / fitted;
-  const needed = wrap(text, ems).length;
+  const wrapped = wrap(text, ems);
+  const needed = wrapped.length;
+  if (needed > lines) {
+    const [last] = wrap(wrapped[lines - 1], ems - 1);
+    return { size: fitted, lines: [...wrapped.slice(0, lines - 1), `${last}…`] };
+  }
   while (ems - 1 >= longestWord && wrap(text, ems - 1).length === needed) {
     ems -= 1;
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
+import { fit } from '../../../domain/share/fit';
 import { PAPER, STAMP_INKS } from '../../../theme/artwork';
 import { around } from '../art/geometry';
 import Box from '../poster/Box';
@@ -15,6 +16,7 @@ interface StampProps {
 }
 
 const SIDE = 98;
+const NAME = { size: 13, width: 74, lines: 4 };
 const TILTS = [-9, 5, -3, 8, -6, 11, 3];
 const OUTLINES = [
   'M-47 0a47 47 0 1 0 94 0a47 47 0 1 0-94 0',
@@ -51,12 +53,12 @@ export default function Stamp({ index, name, foot, isBlank }: StampProps): React
             <G fill="none" stroke={ink} strokeLinecap="round" strokeLinejoin="round">
               <Path d={outline} strokeWidth={2.2} strokeDasharray="70 3 24 2.6 110 3.4" />
               <Path d={outline} transform="scale(0.92)" strokeWidth={0.8} />
-              <Path d={LOOP} strokeWidth={1.5} />
+              {fit(name, NAME).lines.length < NAME.lines && <Path d={LOOP} strokeWidth={1.5} />}
             </G>
           )}
         </Svg>
       </Box>
-      <Print text={name} size={12} width={74} lines={4} leading={1.08} align="center" color={ink} />
+      <Print text={name} {...NAME} leading={1.08} align="center" color={ink} />
       {foot ? (
         <Box bottom={14}>
           <Print text={foot} size={9} color={ink} />

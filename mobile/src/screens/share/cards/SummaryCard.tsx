@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SCHEMES } from '../../../theme/artwork';
+import { FESTIVE, SCHEMES } from '../../../theme/artwork';
 import Cloud from '../art/Cloud';
 import Coaster from '../art/Coaster';
 import FerrisWheel from '../art/FerrisWheel';
@@ -18,7 +18,7 @@ export default function SummaryCard({ material, options }: CardProps): ReactElem
   const { ofVisit, ofPeriod } = useSummaries();
   const { isOfVisit, visit, period, stats } = material;
   const scheme = recolored(SCHEMES.blue, options);
-  const { soft, ground, pop, ink } = scheme;
+  const { soft, ground, pop } = scheme;
   const names = visit.companions.join(t('cards.nameSeparator'));
   const remarks = compact([
     isOfVisit &&
@@ -33,7 +33,7 @@ export default function SummaryCard({ material, options }: CardProps): ReactElem
         {...pick({ x: 284, y: 136, scale: 1.5 }, { x: 290, y: 80 })}
         steel={soft}
         sky={ground}
-        gondolas={[pop, ink]}
+        gondolas={[pop, FESTIVE[1], FESTIVE[2]]}
       />
       <Coaster x={pick(-70, -50)} y={pick(700, 400)} track={soft} supports={soft} train={pop} />
     </>

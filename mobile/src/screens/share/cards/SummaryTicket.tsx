@@ -46,7 +46,7 @@ export default function SummaryTicket({
       )}
       {remarks.map((remark, index) => (
         <Box key={index} marginTop={pick(8, 3)}>
-          <Print light {...remark} size={pick(12, 10)} width={inner} />
+          <Print light {...remark} size={pick(13, 11)} smallest={pick(11, 9)} width={inner} />
         </Box>
       ))}
     </>

@@ -14,7 +14,7 @@ import TimelineLine from './TimelineLine';
 import { useSummaries } from './useSummaries';
 
 /** A short day's page is filled out with a drawing, if there is this much room for it. */
-const DRAWING = 110;
+const DRAWING = 170;
 
 export default function TimelineCard({
   material: { visit },

@@ -21,8 +21,8 @@ const GAP = 10;
 export default function Entry({ name, value, width, size, light }: EntryProps): ReactElement {
   const room = width - widthOf(value) * size - GAP;
   return (
-    <Box row width={width} height={size * 1.9} justifyContent="space-between">
-      <Print text={name} size={size} width={room} lines={2} leading={1.15} light={light} />
+    <Box row width={width} height={size * 1.95} justifyContent="space-between">
+      <Print text={name} size={size} width={room} lines={2} leading={1.12} light={light} />
       <Print text={value} size={size} light={!light} />
     </Box>
   );

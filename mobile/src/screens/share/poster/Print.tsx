@@ -10,6 +10,8 @@ export interface PrintProps {
   size: number;
   width?: number;
   lines?: number;
+  /** Below this size it ends in an ellipsis instead. */
+  smallest?: number;
   color?: string;
   light?: boolean;
   /** Spaced capitals. */
@@ -28,6 +30,7 @@ export default function Print({
   size,
   width = COLUMN,
   lines = 1,
+  smallest,
   color,
   light,
   caps,
@@ -40,6 +43,7 @@ export default function Print({
   const fitted = fit(caps ? text.toUpperCase() : text, {
     size,
     lines,
+    smallest,
     width: width / (1 + 1.5 * tracking),
   });
   const fontSize = fitted.size * unit;

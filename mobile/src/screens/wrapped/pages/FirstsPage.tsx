@@ -29,7 +29,7 @@ export default function FirstsPage({ wrapped: { period, stats } }: PageProps): R
     <>
       <Confetti kind="stars" colors={[scheme.soft, FESTIVE[5]]} height={pick(320, 120)} />
       <Firework
-        {...pick({ x: 232, y: 172, scale: 1.05 }, { x: 306, y: 66, scale: 0.62 })}
+        {...pick({ x: 232, y: 172, scale: 1.05 }, { x: 322, y: 72, scale: 0.62 })}
         color={scheme.pop}
       />
       <Firework
@@ -60,7 +60,7 @@ export default function FirstsPage({ wrapped: { period, stats } }: PageProps): R
                 <Box width={88}>
                   <Count value={steps.length} size={64} width={78} color={color} />
                 </Box>
-                <Box gap={2} paddingTop={5}>
+                <Box gap={4} paddingTop={5}>
                   <Print
                     text={t(`wrapped.firsts.${kind}`, { count: steps.length })}
                     size={17}
@@ -75,7 +75,7 @@ export default function FirstsPage({ wrapped: { period, stats } }: PageProps): R
                       size={13}
                       width={224}
                       lines={2}
-                      leading={1.25}
+                      leading={1.15}
                     />
                   ))}
                 </Box>

@@ -42,6 +42,8 @@ export default function PhotosPage({
   const format = useFormat();
   const pick = usePick();
   const spots = pick(TALL, SQUARE)[collage.length - 1];
+  // A date that is half covered looks like a fault.
+  const overlap = collage.length > 2;
   return (
     <Poster
       scheme={scheme}
@@ -73,7 +75,7 @@ export default function PhotosPage({
                 borderColor={scheme.soft}>
                 <Snapshot photo={photo} width={width} height={height} />
                 <Print
-                  text={format.date(visit.date, 'short')}
+                  text={overlap ? '' : format.date(visit.date, 'short')}
                   size={9}
                   width={width}
                   color={PAPER.faint}
