@@ -1,9 +1,8 @@
-import type { Places } from '../places/places';
-import { countCoasterCredits, type Credits } from '../progress/credits';
+import { countCoasterCredits } from '../progress/credits';
 import { EMPTY_LEDGER } from '../progress/ledger';
 import { compareText } from '../text';
 import type { LocalDate } from '../time';
-import type { Visit } from '../visits/visit';
+import type { WholeLog } from './stats';
 
 /** The log's `number`th park, coaster or ride. */
 export interface Step {
@@ -30,34 +29,36 @@ export function isMilestone({ number }: Step): boolean {
  * Each first visit to a park, each first ride on a coaster and each round-numbered ride, oldest
  * first. Coasters marked "ridden before" take the first numbers, and are never new.
  */
-export function stepsOf(newestFirst: readonly Visit[], credits: Credits, places: Places): Step[] {
+export function stepsOf({ history, ledger, credits, places }: WholeLog): Step[] {
   const steps: Step[] = [];
-  const parks = new Set<string>();
-  const ridden = new Set(Object.keys(credits));
+  /** For each park reached so far, its coasters whose first ride is still to come. */
+  const awaitedAt = new Map<string, Set<string>>();
+  const isAwaited = (id: string): boolean => !(id in credits) && places.attraction(id).genre === 'coaster';
   let coasters = countCoasterCredits(EMPTY_LEDGER, credits, places);
   let total = 0;
   let round = nextRoundRide(0);
 
-  for (const { id: visitId, parkId, date, rides } of [...newestFirst].reverse()) {
-    if (!parks.has(parkId)) {
-      steps.push({ kind: 'park', number: parks.add(parkId).size, id: parkId, visitId, date });
+  for (const { id: visitId, parkId, date, rides } of [...history].reverse()) {
+    let awaited = awaitedAt.get(parkId);
+    if (!awaited) {
+      awaited = new Set(Object.keys(ledger.parks[parkId]?.attractions ?? {}).filter(isAwaited));
+      awaitedAt.set(parkId, awaited);
+      steps.push({ kind: 'park', number: awaitedAt.size, id: parkId, visitId, date });
     }
-    let totalAfter = total;
+    const mayHaveFirst = awaited.size > 0;
     let hasFirst = false;
+    let totalAfter = total;
     for (let index = rides.length - 1; index >= 0; index--) {
-      const { count, attractionId } = rides[index];
-      totalAfter += count;
-      hasFirst ||= !ridden.has(attractionId);
+      totalAfter += rides[index].count;
+      hasFirst ||= mayHaveFirst && awaited.has(rides[index].attractionId);
     }
     // The order of the rides matters in few visits, and only those pay for sorting.
     if (hasFirst || totalAfter >= round) {
-      for (const { attractionId: id, count } of [...rides].sort((a, b) =>
-        compareText(a.at, b.at),
-      )) {
-        if (!ridden.has(id) && places.attraction(id).genre === 'coaster') {
+      const inOrder = [...rides].sort((a, b) => compareText(a.at, b.at));
+      for (const { attractionId: id, count } of inOrder) {
+        if (awaited.delete(id)) {
           steps.push({ kind: 'coaster', number: ++coasters, id, visitId, date });
         }
-        ridden.add(id);
         total += count;
         if (total >= round) {
           steps.push({ kind: 'ride', number: round, id, visitId, date });

@@ -46,8 +46,9 @@ export function figuresOf(
 }
 
 /** The one calculation behind Stats, Wrapped and the cards. */
-export function statsOf({ history, ledger, credits, places }: WholeLog, period: Period): Stats {
-  const steps = within(period, stepsOf(history, credits, places)).reverse();
+export function statsOf(log: WholeLog, period: Period): Stats {
+  const { history, ledger, credits, places } = log;
+  const steps = within(period, stepsOf(log)).reverse();
   return {
     ...(period === ALL_TIME
       ? figuresOf(history, places, overviewOf(ledger, credits, places))

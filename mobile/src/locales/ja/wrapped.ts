@@ -14,7 +14,7 @@ export const wrapped: Translation<typeof english> = {
     next: '次のページ',
     play: '再生',
     pause: '一時停止',
-    sharePage: 'このページをシェア',
+    sharePage: 'ページをシェア',
     visits_other: '回',
     visitCount_other: '{{count, number}}回',
     rides_other: '回',

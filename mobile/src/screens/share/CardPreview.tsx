@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     minHeight: 200,
     alignItems: 'center',
     justifyContent: 'center',
+    marginTop: space.xs,
     marginHorizontal: space.gutter,
   },
   card: { position: 'absolute' },

@@ -23,6 +23,8 @@ export interface PrintProps {
 
 const HEADLINE = 24;
 const CAPS_TRACKING = 0.08;
+/** Kana and kanji fill their square, and a phone cuts their tops off in a lower line. */
+const JAPANESE_LEADING = 1.2;
 
 /** Text on a poster. It is part of a picture, so the phone's text size leaves it alone. */
 export default function Print({
@@ -47,11 +49,13 @@ export default function Print({
     width: width / (1 + 1.5 * tracking),
   });
   const fontSize = fitted.size * unit;
+  const fontFamily = fontFor(text, !light);
+  const isJapanese = fontFamily !== fontFor('', !light);
   const look = {
     fontSize,
     color: color ?? ink,
-    fontFamily: fontFor(text, !light),
-    lineHeight: fontSize * leading,
+    fontFamily,
+    lineHeight: fontSize * (isJapanese ? Math.max(leading, JAPANESE_LEADING) : leading),
     letterSpacing: fontSize * (fitted.size >= HEADLINE ? -0.025 : tracking),
     textAlign: align,
     maxWidth: width * unit,

@@ -1,0 +1,102 @@
+import { expect, test } from './support';
+import { button, checkInAt, openTab } from './support/onlineSteps';
+import { paywallOf } from './support/proSteps';
+import { group, logADay } from './support/statsSteps';
+
+const now = '2026-05-02T09:00+09:00';
+
+test('an empty log shows zeros and a prompt to check in', async ({ app, page }) => {
+  await app.open();
+  await openTab(page, 'Stats');
+  await expect(group(page, 'Days visited 0')).toBeVisible();
+  await expect(group(page, 'Rides 0')).toBeVisible();
+  await expect(page.getByText('Check in to start')).toBeVisible();
+  await app.expectAccessible();
+});
+
+test('two parks on the same day are one day visited and two bars', async ({ app, page }) => {
+  const bars = group(page, 'Visits by park').getByRole('listitem');
+  await logADay(app, page);
+  await button(page, 'Check out').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Stats');
+  await expect(bars).toHaveCount(1);
+
+  await openTab(page, 'Home');
+  await checkInAt(page, 'Yomiuriland');
+  await button(page, 'Back').click();
+  await openTab(page, 'Stats');
+  await expect(bars).toHaveText(['Yomiuriland1', 'Fuji-Q Highland1']);
+  await expect(group(page, 'Days visited 1')).toBeVisible();
+  await app.expectAccessible();
+
+  await button(page, /^Average wait/).click();
+  await expect(paywallOf(page)).toBeVisible();
+});
+
+test('a past visit added from Park Detail is flagged, and counts in the statistics', async ({ app, page }) => {
+  await app.open({ now, plan: 'pro' });
+  await openTab(page, 'Stats');
+  await button(page, /^Area/).click();
+  await button(page, /^Yamanashi/).click();
+  await button(page, /^Not visited yet/).click();
+  await button(page, /^Fuji-Q Highland/).click();
+  await button(page, 'Add past visit').click();
+  await button(page, /^Entry date/).click();
+  await app.pickDateTime('2019-08-15');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Added later').last()).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Not visited yet' })).toBeVisible();
+  await expect(button(page, /^Fuji-Q Highland/)).toBeHidden();
+  await app.expectAccessible();
+  await button(page, 'Back').click();
+  await expect(group(page, 'Days visited 1')).toBeVisible();
+  await expect(group(page, 'Parks in Yamanashi')).toContainText(/1 \/ \d+/);
+  await expect(group(page, 'Days by month').getByRole('status')).toHaveText('August 20191 day');
+});
+
+test('each chart answers a tap with its value', async ({ app, page }) => {
+  await app.open({ now, log: 'fan', plan: 'pro' });
+  await openTab(page, 'Stats');
+  for (const [name, position, value] of [
+    ['Rides by genre', { x: 40, y: 30 }, /\d+ rides$/],
+    ['Days by month', { x: 306, y: 30 }, /^December 20260 days$/],
+    ['Average wait', { x: 4, y: 100 }, /^\d:00–\d:59/],
+  ] as const) {
+    const readout = group(page, name).getByRole('status');
+    const before = await readout.textContent();
+    await group(page, name).getByRole('img').first().tap({ position });
+    await expect(readout).not.toHaveText(before);
+    await expect(readout).toHaveText(value);
+  }
+  await page.getByRole('img', { name: /^Map of Japan/ }).tap({ position: { x: 250, y: 45 } });
+  await expect(button(page, /^Hokkaido \d+ \/ \d+/)).toBeVisible();
+  await group(page, 'Visits by park').getByRole('button').first().click();
+  await expect(page.getByRole('link', { name: /\d+ visits · \d+ rides/ })).toBeVisible();
+  await app.expectAccessible();
+
+  await button(page, /^Show all/).first().click();
+  await expect(page.getByRole('listitem').nth(8)).toBeVisible();
+  await app.expectAccessible();
+});
+
+test('Home, Stats and Wrapped still say 1 January in Los Angeles', async ({ app, page }) => {
+  await app.open({ now: '2026-01-01T08:30+09:00' });
+  await checkInAt(page, 'Fuji-Q Highland');
+  await button(page, 'Check out').click();
+  await expect(button(page, 'Check out')).toBeHidden();
+  await app.setZone('America/Los_Angeles');
+  await app.restart();
+  await expect(button(page, /^Fuji-Q Highland, Thu 1 Jan 2026/)).toBeVisible();
+
+  await openTab(page, 'Stats');
+  await button(page, 'Period: All time').click();
+  await button(page, 'January 2026').waitFor();
+  await app.expectAccessible();
+  await button(page, 'January 2026').click();
+  await expect(group(page, 'Days visited 1')).toBeVisible();
+  await button(page, 'Your January 2026, wrapped').click();
+  await expect(page.getByText('January 2026 Wrapped').first()).toBeVisible();
+});
