@@ -6,7 +6,8 @@ import { paywallOf } from './support/proSteps';
 import { group, logADay } from './support/statsSteps';
 
 const template = (page, name: string) => page.getByRole('radio', { name });
-const idle = (page, name: string | RegExp) => button(page, name).and(page.locator('[aria-busy=false]'));
+const idle = (page, name: string | RegExp) =>
+  button(page, name).and(page.locator('[aria-busy=false]'));
 
 /** The part of an image that has about this colour. */
 async function coverage(png: Buffer, colour: string) {
@@ -21,25 +22,38 @@ async function coverage(png: Buffer, colour: string) {
 
 /** The mean difference between two pictures at a small size, from 0 to 255. */
 async function difference(...images: Buffer[]) {
-  const [a, b] = await Promise.all(images.map(image => sharp(image).resize(45, 80, { fit: 'fill' }).removeAlpha().raw().toBuffer()));
+  const [a, b] = await Promise.all(
+    images.map(image =>
+      sharp(image).resize(45, 80, { fit: 'fill' }).removeAlpha().raw().toBuffer(),
+    ),
+  );
   return a.reduce((sum, value, index) => sum + Math.abs(value - b[index]), 0) / a.length;
 }
 
-test('a summary card reaches the share sheet as a PNG, and Pro templates are locked', async ({ app, page }) => {
+test('a summary card reaches the share sheet as a PNG, and Pro templates are locked', async ({
+  app,
+  page,
+}) => {
   await logADay(app, page);
   // Leaves toasts and celebrations behind, which would be in the picture of the preview.
   await app.restart();
   await button(page, /^In the park/).click();
   await button(page, 'Share').click();
   const preview = group(page, 'Preview');
-  await expect(preview).toContainText(/SAT 2 MAY 2026Fuji-Q Highland.*3RIDES130TOP KM\/H.*Fujiyama× 3/);
+  await expect(preview).toContainText(
+    /SAT 2 MAY 2026Fuji-Q Highland.*3RIDES130TOP KM\/H.*Fujiyama× 3/,
+  );
   await app.expectAccessible();
   const onScreen = await preview.locator('> div').screenshot();
 
   await idle(page, 'Share').click();
   const [{ name, buffer }] = await app.saveShared();
   expect(name).toBe('hanken-summary.png');
-  expect(await sharp(buffer).metadata()).toMatchObject({ format: 'png', width: 1080, height: 1920 });
+  expect(await sharp(buffer).metadata()).toMatchObject({
+    format: 'png',
+    width: 1080,
+    height: 1920,
+  });
   expect((await sharp(buffer).stats()).isOpaque).toBe(true);
   expect(await coverage(buffer, SCHEMES.blue.ground)).toBeGreaterThan(0.3);
   expect(await coverage(buffer, PAPER.ink)).toBeGreaterThan(0.005);
@@ -95,7 +109,10 @@ test('companions stay off a card until they are turned on', async ({ app, page }
   await expect(preview).toContainText('With Akiko');
 });
 
-test('a photo ticket holds the photo, or a drawing once its file is gone', async ({ app, page }) => {
+test('a photo ticket holds the photo, or a drawing once its file is gone', async ({
+  app,
+  page,
+}) => {
   const colour = '#10B981';
   await logADay(app, page, { plan: 'pro' });
   await button(page, 'Photo').click();
@@ -118,7 +135,9 @@ test('a photo ticket holds the photo, or a drawing once its file is gone', async
 
 test('a long timeline becomes several different images', async ({ app, page }) => {
   await app.open({ now: '2026-05-02T09:00+09:00', log: 'newcomer' });
-  await button(page, /\d+ rides/).first().click();
+  await button(page, /\d+ rides/)
+    .first()
+    .click();
   await button(page, 'Share').click();
   await template(page, 'Visit timeline').click();
   await idle(page, /^Share \d+ images$/).click();

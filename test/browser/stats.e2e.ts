@@ -5,6 +5,12 @@ import { group, logADay } from './support/statsSteps';
 
 const now = '2026-05-02T09:00+09:00';
 
+/** Brings the chart out from under the floating tab bar first. */
+async function tap(chart, position) {
+  await chart.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await chart.click({ position });
+}
+
 test('an empty log shows zeros and a prompt to check in', async ({ app, page }) => {
   await app.open();
   await openTab(page, 'Stats');
@@ -34,7 +40,10 @@ test('two parks on the same day are one day visited and two bars', async ({ app,
   await expect(paywallOf(page)).toBeVisible();
 });
 
-test('a past visit added from Park Detail is flagged, and counts in the statistics', async ({ app, page }) => {
+test('a past visit added from Park Detail is flagged, and counts in the statistics', async ({
+  app,
+  page,
+}) => {
   await app.open({ now, plan: 'pro' });
   await openTab(page, 'Stats');
   await button(page, /^Area/).click();
@@ -67,17 +76,19 @@ test('each chart answers a tap with its value', async ({ app, page }) => {
   ] as const) {
     const readout = group(page, name).getByRole('status');
     const before = await readout.textContent();
-    await group(page, name).getByRole('img').first().tap({ position });
+    await tap(group(page, name).getByRole('img').first(), position);
     await expect(readout).not.toHaveText(before);
     await expect(readout).toHaveText(value);
   }
-  await page.getByRole('img', { name: /^Map of Japan/ }).tap({ position: { x: 250, y: 45 } });
+  await tap(page.getByRole('img', { name: /^Map of Japan/ }), { x: 250, y: 45 });
   await expect(button(page, /^Hokkaido \d+ \/ \d+/)).toBeVisible();
   await group(page, 'Visits by park').getByRole('button').first().click();
   await expect(page.getByRole('link', { name: /\d+ visits · \d+ rides/ })).toBeVisible();
   await app.expectAccessible();
 
-  await button(page, /^Show all/).first().click();
+  await button(page, /^Show all/)
+    .first()
+    .click();
   await expect(page.getByRole('listitem').nth(8)).toBeVisible();
   await app.expectAccessible();
 });
@@ -93,10 +104,10 @@ test('Home, Stats and Wrapped still say 1 January in Los Angeles', async ({ app,
 
   await openTab(page, 'Stats');
   await button(page, 'Period: All time').click();
-  await button(page, 'January 2026').waitFor();
+  await button(page, 'Jan').waitFor();
   await app.expectAccessible();
-  await button(page, 'January 2026').click();
+  await button(page, 'Jan').click();
   await expect(group(page, 'Days visited 1')).toBeVisible();
-  await button(page, 'Your January 2026, wrapped').click();
+  await button(page, /^Your January 2026, wrapped/).click();
   await expect(page.getByText('January 2026 Wrapped').first()).toBeVisible();
 });

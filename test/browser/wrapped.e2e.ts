@@ -11,10 +11,10 @@ test('a month’s Wrapped shows the right totals and ends on Share', async ({ ap
   await logADay(app, page);
   await button(page, 'Back').click();
   await openTab(page, 'Stats');
-  await button(page, 'Wrapped').click();
-  await expect(button(page, 'April 2026')).toBeDisabled();
+  await button(page, /^Wrapped/).click();
+  await expect(button(page, 'Apr')).toBeDisabled();
   await app.expectAccessible();
-  await button(page, 'May 2026').click();
+  await button(page, 'May').click();
   await expect(button(page, 'Play')).toBeVisible();
   await app.expectAccessible();
 
@@ -33,13 +33,16 @@ test('a month’s Wrapped shows the right totals and ends on Share', async ({ ap
   await expect(group(page, 'Preview')).toContainText('That’s a wrap!');
 });
 
-test('the story turns by itself, waits under a finger, and follows taps and swipes', async ({ app, page }) => {
+test('the story turns by itself, waits under a finger, and follows taps and swipes', async ({
+  app,
+  page,
+}) => {
   await logADay(app, page);
   await button(page, 'Back').click();
   await openTab(page, 'Stats');
-  await button(page, 'Wrapped').click();
+  await button(page, /^Wrapped/).click();
   await page.clock.pauseAt('2026-05-02T10:00+09:00');
-  await button(page, 'May 2026').click();
+  await button(page, 'May').click();
 
   async function expectPageAfter(ms: number, number: number) {
     await page.clock.runFor(ms);

@@ -1,4 +1,3 @@
-import { arc, pie } from 'd3-shape';
 import { sum } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { radius, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import Text from '../Text';
 import ChartSurface from './ChartSurface';
+import { polar } from './polar';
 import Readout, { inWords, type Reading } from './Readout';
 
 interface Slice extends Reading {
@@ -21,18 +21,23 @@ interface PieChartProps {
 }
 
 const RADIUS = 64;
-const TURN = 2 * Math.PI;
+
+/** In two arcs, because one can't draw a whole circle. */
+function sectorPath(from: number, to: number, reach: number): string {
+  const arcs = [(from + to) / 2, to].map(end => `A${reach} ${reach} 0 0 1 ${polar(end, reach)}`);
+  return `M${polar(from, reach)}${arcs.join('')}${to - from < 1 ? 'L0 0' : ''}Z`;
+}
 
 export default function PieChart({ title, slices }: PieChartProps): ReactElement {
   const palette = usePalette();
   const [tapped, setTapped] = useState<string>();
   const chosen = slices.find(slice => slice.name === tapped) ?? slices[0];
   const amounts = slices.map(slice => slice.amount);
-  const sectors = pie().sortValues(null)(amounts);
+  const turnsBefore = (index: number): number => sum(amounts.slice(0, index)) / sum(amounts);
 
   function handleTap(x: number, y: number): void {
-    const angle = (Math.atan2(x - RADIUS, RADIUS - y) + TURN) % TURN;
-    setTapped(slices.find((_, index) => angle <= sectors[index].endAngle)?.name);
+    const turns = (Math.atan2(x - RADIUS, RADIUS - y) / (2 * Math.PI) + 1) % 1;
+    setTapped(slices.find((_, index) => turns <= turnsBefore(index + 1))?.name);
   }
 
   return (
@@ -46,9 +51,9 @@ export default function PieChart({ title, slices }: PieChartProps): ReactElement
               strokeWidth={2}
               strokeLinejoin="round">
               {slices.map((slice, index) => {
-                const outerRadius = slice === chosen ? RADIUS : RADIUS - 5;
-                const outline = arc()({ ...sectors[index], innerRadius: 0, outerRadius });
-                return <Path key={slice.name} d={outline ?? ''} fill={slice.color} />;
+                const reach = slice === chosen ? RADIUS : RADIUS - 5;
+                const outline = sectorPath(turnsBefore(index), turnsBefore(index + 1), reach);
+                return <Path key={slice.name} d={outline} fill={slice.color} />;
               })}
             </G>
           )}

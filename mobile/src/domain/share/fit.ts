@@ -2,11 +2,10 @@ import { sumBy } from 'es-toolkit';
 
 /** One character, with the marks after it that can't start a line. */
 const CLUSTER = /.[ー、。！？）」・：ァィゥェォッャュョっゃゅょ]* */gu;
-/** A word in Latin letters or in katakana, or else a cluster. */
-const UNBREAKABLE = new RegExp(
-  `[!-\u024f’]+ *|[ァ-ヶー]+[、。！？）」・：]* *|${CLUSTER.source}`,
-  'gu',
-);
+const LATIN_WORD = /[!-\u024f’]+ */;
+const KATAKANA_WORD = /[ァ-ヶー]+[、。！？）」・：]* */;
+const LATIN_OR_CLUSTER = new RegExp(`${LATIN_WORD.source}|${CLUSTER.source}`, 'gu');
+const UNBREAKABLE = new RegExp(`${KATAKANA_WORD.source}|${LATIN_OR_CLUSTER.source}`, 'gu');
 
 /** A little generous for the bold faces, so that what is reckoned to fit does. */
 function emsOf(character: string): number {
@@ -30,11 +29,11 @@ export function widthOf(text: string): number {
   return sumBy([...text], emsOf);
 }
 
-export function wrap(text: string, ems: number): string[] {
+export function wrap(text: string, ems: number, unbreakable = UNBREAKABLE): string[] {
   return text.split(/\s*\n\s*/).flatMap(paragraph => {
     const lines: string[] = [];
     let used = Infinity;
-    for (const word of paragraph.match(UNBREAKABLE) ?? []) {
+    for (const word of paragraph.match(unbreakable) ?? []) {
       for (const piece of widthOf(word.trimEnd()) > ems ? (word.match(CLUSTER) ?? []) : [word]) {
         if (used + widthOf(piece.trimEnd()) > ems) {
           lines.push('');
@@ -46,6 +45,14 @@ export function wrap(text: string, ems: number): string[] {
     }
     return lines.map(line => line.trimEnd());
   });
+}
+
+/** The last resort: katakana words break, and what still does not fit ends in an ellipsis. */
+function cram(text: string, ems: number, count: number): string[] {
+  const lines = wrap(text, ems, LATIN_OR_CLUSTER);
+  return lines.length <= count
+    ? lines
+    : [...lines.slice(0, count - 1), `${wrap(lines[count - 1], ems - 1, LATIN_OR_CLUSTER)[0]}…`];
 }
 
 export interface Room {
@@ -84,11 +91,9 @@ export function fit(
     fitted -= 0.5;
   }
   let ems = width / fitted;
-  const wrapped = wrap(text, ems);
-  const needed = wrapped.length;
+  const needed = wrap(text, ems).length;
   if (needed > lines) {
-    const [last] = wrap(wrapped[lines - 1], ems - 1);
-    return { size: fitted, lines: [...wrapped.slice(0, lines - 1), `${last}…`] };
+    return { size: fitted, lines: cram(text, ems, lines) };
   }
   while (ems - 1 >= longestWord && wrap(text, ems - 1).length === needed) {
     ems -= 1;

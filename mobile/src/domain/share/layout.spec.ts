@@ -10,6 +10,7 @@ const squeezed = (text: string) => text.replace(/\s/g, '');
 describe('fitting text', () => {
   test.each([
     ['a title', { width: 264, lines: 2, size: 26 }],
+    ['a stamp', { width: 74, lines: 4, size: 13 }],
     ['a line of a list', { width: 200, lines: 2, size: 11 }],
   ])('every name in the catalog fits %s whole', (_, room) => {
     const names = [...places.parks, ...places.attractions].flatMap(({ name, nameJa }) => [

@@ -33,7 +33,8 @@ export function stepsOf({ history, ledger, credits, places }: WholeLog): Step[] 
   const steps: Step[] = [];
   /** For each park reached so far, its coasters whose first ride is still to come. */
   const awaitedAt = new Map<string, Set<string>>();
-  const isAwaited = (id: string): boolean => !(id in credits) && places.attraction(id).genre === 'coaster';
+  const isAwaited = (id: string): boolean =>
+    !(id in credits) && places.attraction(id).genre === 'coaster';
   let coasters = countCoasterCredits(EMPTY_LEDGER, credits, places);
   let total = 0;
   let round = nextRoundRide(0);

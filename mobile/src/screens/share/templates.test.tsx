@@ -25,25 +25,32 @@ const material = materialOf(
 );
 
 describe.each(['story', 'square'])('on a phone with two pixels to a point, a %s', format => {
-  test.each(TEMPLATES)('$name card has 1080 real pixels, fixed text and nothing private', async ({ Card, count }) => {
-    jest.spyOn(PixelRatio, 'get').mockReturnValue(2);
-    const complaints = jest.spyOn(console, 'error');
-    const stores = await launch();
-    const options = { ...DEFAULT_OPTIONS, format };
-    for (const index of range(count?.({ material, options }) ?? 1)) {
-      render(
-        <StoresContext value={stores}>
-          <PosterFrame format={format} width={200} pixels={FORMATS[format].width} cornerRadius={0}>
-            <Card material={material} options={options} index={index} />
-          </PosterFrame>
-        </StoresContext>,
-      );
-      const [captured] = screen.UNSAFE_getAllByProps({ collapsable: false });
-      const scalings = screen.UNSAFE_getAllByType(Text).map(text => text.props.allowFontScaling);
-      expect(StyleSheet.flatten(captured.props.style).width).toBe(540);
-      expect(new Set(scalings)).toEqual(new Set([false]));
-      expect(screen.queryAllByText(new RegExp(SECRET, 'i'))).toHaveLength(0);
-    }
-    expect(complaints).not.toHaveBeenCalled();
-  });
+  test.each(TEMPLATES)(
+    '$name card has 1080 real pixels, fixed text and nothing private',
+    async ({ Card, count }) => {
+      jest.spyOn(PixelRatio, 'get').mockReturnValue(2);
+      const complaints = jest.spyOn(console, 'error');
+      const stores = await launch();
+      const options = { ...DEFAULT_OPTIONS, format };
+      for (const index of range(count?.({ material, options }) ?? 1)) {
+        render(
+          <StoresContext value={stores}>
+            <PosterFrame
+              format={format}
+              width={200}
+              pixels={FORMATS[format].width}
+              cornerRadius={0}>
+              <Card material={material} options={options} index={index} />
+            </PosterFrame>
+          </StoresContext>,
+        );
+        const [captured] = screen.UNSAFE_getAllByProps({ collapsable: false });
+        const scalings = screen.UNSAFE_getAllByType(Text).map(text => text.props.allowFontScaling);
+        expect(StyleSheet.flatten(captured.props.style).width).toBe(540);
+        expect(new Set(scalings)).toEqual(new Set([false]));
+        expect(screen.queryAllByText(new RegExp(SECRET, 'i'))).toHaveLength(0);
+      }
+      expect(complaints).not.toHaveBeenCalled();
+    },
+  );
 });

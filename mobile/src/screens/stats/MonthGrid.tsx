@@ -26,7 +26,6 @@ export default function MonthGrid({ year, selected, onChoose }: MonthGridProps):
             <Chip
               key={month}
               label={format.date(month, 'month')}
-              aria-label={format.date(month, 'monthAndYear')}
               selected={month === selected || undefined}
               disabled={!days[month]}
               onPress={() => onChoose(month)}

@@ -34,7 +34,7 @@ export default function WrappedBanner({
       : [t('wrapped.yours', { period: periodName(period) }), t('wrapped.playHint')];
   const height = large ? 220 : 96;
   return (
-    <Touchable aria-label={title} onPress={onPress} style={styles.banner}>
+    <Touchable onPress={onPress} style={styles.banner}>
       <View style={{ aspectRatio: 360 / height }}>
         <Svg width="100%" height="100%" viewBox={`0 ${-height} 360 ${height}`}>
           <Cloud x={large ? 120 : 20} y={48 - height} scale={large ? 0.9 : 0.6} />

@@ -1,5 +1,5 @@
-import { pointRadial } from 'd3-shape';
 import { range } from 'es-toolkit';
+import { polar } from '../../../components/charts/polar';
 
 /** Where a drawing's own origin goes on the poster, and how large it is drawn. */
 export interface Placement {
@@ -14,10 +14,7 @@ export function place({ x, y, scale = 1 }: Placement): string {
 
 /** Points spaced evenly around the origin, clockwise from `offset` steps past the top. */
 export function around(count: number, radius: number, offset = 0): [number, number][] {
-  return range(count).map(index => {
-    const [x, y] = pointRadial((2 * Math.PI * (index + offset)) / count, radius);
-    return [Number(x.toFixed(2)), Number(y.toFixed(2))];
-  });
+  return range(count).map(index => polar((index + offset) / count, radius));
 }
 
 /** A path of strokes that point away from the origin. */
