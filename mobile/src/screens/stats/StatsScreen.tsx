@@ -70,7 +70,7 @@ export default function StatsScreen(): ReactElement {
 
   return (
     <TabScreen title={t('tabs.Stats')} accessory={hasVisits && controls}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.figures]}>
         {FIGURES.map(name => (
           <Figure
             key={name}
@@ -115,4 +115,5 @@ export default function StatsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figures: { columnGap: space.lg },
 });

@@ -15,6 +15,8 @@ import { useSummaries } from './useSummaries';
 
 /** A short day's page is filled out with a drawing, if there is this much room for it. */
 const DRAWING = 170;
+/** With less to spare, the records move apart by up to this much. */
+const SPREAD = 18;
 
 export default function TimelineCard({
   material: { visit },
@@ -27,6 +29,7 @@ export default function TimelineCard({
   const rows = pages[index];
   const room = TIMELINE.room[options.format];
   const spare = room - sumBy(rows, row => row.height);
+  const spread = spare >= DRAWING ? 0 : Math.min(SPREAD, spare / rows.length);
   const scheme = recolored(SCHEMES.black, options);
   const art = (
     <FerrisWheel
@@ -55,7 +58,7 @@ export default function TimelineCard({
           {rows.map((row, line) => (
             <TimelineLine
               key={line}
-              row={row}
+              row={rows[line + 1]?.item ? { ...row, height: row.height + spread } : row}
               zone={visit.timeZone}
               isLast={row === pages.at(-1)?.at(-1)}
             />

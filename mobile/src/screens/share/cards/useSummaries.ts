@@ -51,7 +51,7 @@ export function useSummaries(): Summaries {
     attractions.map(({ id, count }) => ({
       id,
       name: format.name(places.attraction(id)),
-      value: `× ${count}`,
+      value: `× ${format.number(count)}`,
     }));
 
   return {

@@ -14,7 +14,8 @@ interface TallyProps extends Tallied {
   labelColor?: string;
 }
 
-const GAP = 10;
+/** Left clear after the numeral. */
+export const GAP = 10;
 
 /** A heavy numeral over its label. */
 export default function Tally({ value, label, size, width, labelColor }: TallyProps): ReactElement {
