@@ -30,7 +30,7 @@ export default function SummaryCard({ material, options }: CardProps): ReactElem
     <>
       <Cloud x={-10} y={pick(84, 44)} scale={pick(1.5, 1)} />
       <FerrisWheel
-        {...pick({ x: 284, y: 136, scale: 1.5 }, { x: 290, y: 80 })}
+        {...pick({ x: 284, y: 116, scale: 1.3 }, { x: 290, y: 80 })}
         steel={soft}
         sky={ground}
         gondolas={[pop, FESTIVE[1], FESTIVE[2]]}
