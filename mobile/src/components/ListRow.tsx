@@ -15,6 +15,8 @@ interface ListRowProps {
   highlight?: ColorName;
   /** Makes the row a button, with a chevron unless something else is at its end. */
   onPress?: () => unknown;
+  /** Makes that button a switch. */
+  isOn?: boolean;
   /** Shown at the end, as part of the row's own button. */
   detail?: ReactNode;
   /** Controls of their own at the end. */
@@ -28,6 +30,7 @@ export default function ListRow({
   icon,
   highlight,
   onPress,
+  isOn,
   detail,
   children,
   style,
@@ -52,7 +55,11 @@ export default function ListRow({
   return (
     <View style={[styles.row, look, style]}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.main}>
+        <Touchable
+          role={isOn === undefined ? 'button' : 'switch'}
+          aria-checked={isOn}
+          onPress={onPress}
+          style={styles.main}>
           {content}
         </Touchable>
       ) : (
