@@ -31,7 +31,7 @@ module.exports = defineConfig(
   globalIgnores(['**/dist/', '**/.cache/', '**/.data/', 'mobile/{android,ios,vendor}/']),
   { files: ['mobile/**/*.{ts,tsx}', '{dev,test}/**/*.tsx'], extends: [reactNative] },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.recommended],
     rules: {
       '@typescript-eslint/no-unused-vars': [
@@ -47,7 +47,7 @@ module.exports = defineConfig(
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: TESTS,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

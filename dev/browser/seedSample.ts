@@ -1,6 +1,7 @@
 import type { Locale } from '../../mobile/src/device/system';
 import { resolveLanguage } from '../../mobile/src/domain/settings';
 import { thumbnailPath } from '../../mobile/src/domain/visits/photoPaths';
+import { THUMBNAIL_EDGE } from '../../mobile/src/store/photoFiles';
 import { createDice } from '../samples/dice';
 import { drawPhoto } from '../samples/drawPhoto';
 import { generateLog, SAMPLES } from '../samples/generateLog';
@@ -9,8 +10,6 @@ import { storeLog } from '../samples/storeLog';
 import { temporaryUri } from './device/fileUris';
 import { imageResizer } from './device/imaging';
 import type { Installation } from './device/installation';
-
-const THUMBNAIL_EDGE = 480;
 
 export async function seedSample(
   { storage, documents }: Installation,

@@ -9,7 +9,7 @@ import { StorageError } from '../storage/storageError';
 
 /** A 12-megapixel photo keeps every pixel. */
 const PHOTO_EDGE = 4096;
-const THUMBNAIL_EDGE = 480;
+export const THUMBNAIL_EDGE = 480;
 
 export interface PickedPhotos {
   files: PhotoFile[];
