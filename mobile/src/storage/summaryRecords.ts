@@ -1,4 +1,4 @@
-import { chunk, isEqual, union } from 'es-toolkit';
+import { chunk, union } from 'es-toolkit';
 import { z } from 'zod';
 import {
   EMPTY_LEDGER,
@@ -82,7 +82,10 @@ export function summaryWrites(before: Summary, after: Summary): Record<string, u
     entriesByYear(after.closed.entries),
   ];
   for (const year of union(Object.keys(oldYears), Object.keys(years))) {
-    if (!isEqual(oldYears[year], years[year])) {
+    if (
+      oldYears[year]?.length !== years[year]?.length ||
+      years[year].some((entry, index) => entry !== oldYears[year][index])
+    ) {
       writes[yearKey(year)] = years[year] ?? null;
     }
   }

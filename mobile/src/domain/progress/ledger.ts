@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit';
 import { memoByIdentity } from '../memo';
 import { compareText } from '../text';
 import type { Visit, VisitChange } from '../visits/visit';
@@ -80,6 +79,16 @@ function nextParks(parks: Ledger['parks'], changes: readonly VisitChange[]): Led
   return next;
 }
 
+/** How many entries pass a test that holds only up to some point. */
+function countWhile(entries: Ledger['entries'], test: (entry: VisitEntry) => boolean): number {
+  let [low, high] = [0, entries.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    [low, high] = test(entries[middle]) ? [middle + 1, high] : [low, middle];
+  }
+  return low;
+}
+
 function nextEntries(
   entries: Ledger['entries'],
   changes: readonly VisitChange[],
@@ -93,14 +102,21 @@ function nextEntries(
   if (moves.length === 0) {
     return entries;
   }
-  const gone = new Set(moves.map(({ before, after }) => (before ?? after)?.id));
-  const next = entries.filter(({ id }) => !gone.has(id));
-  for (const { after } of moves) {
+  const next = entries.slice();
+  const placeOf = (visit: Visit): number =>
+    countWhile(next, entry => newestFirst(entry, visit) < 0);
+  for (const { before, after } of moves) {
+    const visit = (before ?? after) as Visit;
+    const at = placeOf(visit);
+    if (next[at]?.id === visit.id) {
+      next.splice(at, 1);
+    }
     if (after) {
-      next.push({ id: after.id, parkId: after.parkId, date: after.date, entryAt: after.entryAt });
+      const { id, parkId, date, entryAt } = after;
+      next.splice(placeOf(after), 0, { id, parkId, date, entryAt });
     }
   }
-  return next.sort(newestFirst);
+  return next;
 }
 
 export function applyChanges(ledger: Ledger, changes: readonly VisitChange[]): Ledger {
@@ -113,12 +129,22 @@ export function applyChanges(ledger: Ledger, changes: readonly VisitChange[]): L
 export function ledgerOf(visits: readonly Visit[]): Ledger {
   return applyChanges(
     EMPTY_LEDGER,
-    visits.map(after => ({ before: null, after })),
+    [...visits].sort(newestFirst).map(after => ({ before: null, after })),
   );
 }
 
 /** The oldest year first. */
 export const entriesByYear = memoByIdentity(
-  (entries: Ledger['entries']): Record<string, VisitEntry[]> =>
-    groupBy(entries, entry => entry.date.slice(0, 4)),
+  (entries: Ledger['entries']): Record<string, VisitEntry[]> => {
+    const years: Record<string, VisitEntry[]> = {};
+    let [year, list]: [string, VisitEntry[]] = ['none', []];
+    for (let index = 0; index < entries.length; index++) {
+      if (!entries[index].date.startsWith(year)) {
+        year = entries[index].date.slice(0, 4);
+        list = years[year] ??= [];
+      }
+      list.push(entries[index]);
+    }
+    return years;
+  },
 );
