@@ -10,6 +10,7 @@ import Icon from '../Icon';
 import IconButton from '../IconButton';
 import { useTabBarLayout } from '../layout/useTabBarLayout';
 import Text from '../Text';
+import { useOverlays } from './overlays';
 import { hideToast, useToasts, type Toast } from './toast';
 import { useEntrance } from './useEntrance';
 
@@ -65,6 +66,13 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
 
 export default function ToastHost(): ReactElement {
   const { notice, error } = useToasts();
+  // Its Undo would lie exactly over the overlay's own buttons.
+  const isCovered = useOverlays(state => state.stack.length > 0);
+  useEffect(() => {
+    if (isCovered && notice?.action) {
+      hideToast(notice);
+    }
+  }, [isCovered, notice]);
   return (
     <>{[notice, error].map(toast => toast && <ToastBar key={toast.message} toast={toast} />)}</>
   );

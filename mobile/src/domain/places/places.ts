@@ -72,8 +72,8 @@ export function placesOf(catalog: Catalog, own: OwnEntries): Places {
   return {
     parks,
     attractions,
-    park: id => parksById().get(id) ?? { ...BLANK_PARK, id, name: startCase(id) },
-    attraction: id => attractionsById().get(id) ?? unknownAttraction(id),
+    park: id => parksById().get(own.merges[id] ?? id) ?? { ...BLANK_PARK, id, name: startCase(id) },
+    attraction: id => attractionsById().get(own.merges[id] ?? id) ?? unknownAttraction(id),
     attractionsOf: parkId => byPark()[parkId] ?? [],
   };
 }

@@ -42,7 +42,7 @@ function VisitStub({ entry, showsYear }: VisitStubProps): ReactElement {
   const summary = visit ? describe(visit) : ' ';
   return (
     <Touchable
-      aria-label={[name, format.date(entry.date), summary].join(', ')}
+      accessibilityHint={format.date(entry.date)}
       onPress={() => navigation.navigate('VisitDetail', { visitId: entry.id })}
       style={[styles.stub, { backgroundColor: palette.card }]}>
       <View style={styles.date}>

@@ -27,5 +27,5 @@ export default function PhotoGrid({ photos }: PhotoGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  thumbnail: { width: 112, height: 84 },
+  thumbnail: { width: 110, height: 84 },
 });

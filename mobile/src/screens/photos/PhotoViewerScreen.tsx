@@ -8,12 +8,14 @@ import { useFormat } from '../../hooks/useFormat';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useStores } from '../../hooks/useStores';
 import SharePanel from '../community/SharePanel';
+import { useGuardedEdit } from '../visit/useGuardedEdit';
 import { withVisit, type VisitScreenProps } from '../visit/withVisit';
 import Gallery from './Gallery';
 
 function PhotoViewerScreen({ visit, params }: VisitScreenProps<'PhotoViewer'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const guarded = useGuardedEdit(visit);
   const goBack = useGoBack();
   const { photoFiles, photoSharing, timeline } = useStores();
 
@@ -43,7 +45,7 @@ function PhotoViewerScreen({ visit, params }: VisitScreenProps<'PhotoViewer'>): 
         <IconButton
           icon="trash-can-outline"
           label={t('photos.delete')}
-          onPress={() => handleDelete(photo)}
+          onPress={guarded(() => handleDelete(photo))}
         />
       )}
       renderPanel={photo => <SharePanel visit={visit} photo={photo} />}

@@ -61,7 +61,7 @@ export default function RideFields({
       <View style={styles.head}>
         <Touchable
           role="link"
-          aria-label={t('attraction.about', { name })}
+          accessibilityHint={t('attraction.about', { name })}
           onPress={() => navigation.navigate('AttractionDetail', { attractionId })}
           style={styles.name}>
           <View style={styles.title}>

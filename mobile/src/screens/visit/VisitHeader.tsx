@@ -17,6 +17,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLedger, usePlaces } from '../../hooks/useLog';
 import { UNKNOWN } from '../../locales/format';
 import { radius, size, space } from '../../theme/tokens';
+import ShareInvite from '../share/ShareInvite';
 import VisitFields from './VisitFields';
 
 interface VisitHeaderProps {
@@ -65,6 +66,7 @@ export default function VisitHeader({ visit }: VisitHeaderProps): ReactElement {
           />
           <Figure value={`+${format.number(xpOfVisit(visit, earlier))}`} label={t('visit.xp')} />
         </View>
+        <ShareInvite visit={visit} />
         {visit.note !== '' && (
           <Card>
             <Text selectable>{visit.note}</Text>
