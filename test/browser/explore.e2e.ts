@@ -139,7 +139,7 @@ test('an added park gets a common ride, is renamed, and merges with its records'
   await answer(page, 'Check in');
   await button(page, 'Ride').click();
   await button(page, 'Go-karts').click();
-  await expect(page.getByRole('link', { name: 'About Go-karts' })).toBeVisible();
+  await expect(page.getByRole('link', { name: /^Go-karts/ })).toBeVisible();
   await button(page, 'Save').click();
 
   await page.getByRole('link', { name: 'Qqq' }).click();

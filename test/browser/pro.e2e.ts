@@ -10,7 +10,7 @@ test('editing a visit from 8 days ago opens the Paywall, by every way in', async
   page,
 }) => {
   await app.open({ now, log: 'newcomer' });
-  await button(page, /24 Apr 2026/).click();
+  await button(page, /^Apr 24 /).click();
   const ways = ['Ride', 'Meal', 'Photo', 'Note', 'Delete visit', 'Note for the day'];
   for (const name of [...ways, /^Entry and exit/, /^Weather/, /^Companions/, /min wait/]) {
     await button(page, name).first().click();
@@ -25,7 +25,7 @@ test('a cancelled or refused purchase changes nothing, and one that succeeds car
   page,
 }) => {
   await app.open({ now, log: 'newcomer' });
-  await button(page, /24 Apr 2026/).click();
+  await button(page, /^Apr 24 /).click();
   await changeShop(page, { mode: 'unreachable' });
   await button(page, 'Note for the day').click();
   await expect(paywallOf(page)).toContainText('could not be reached');
@@ -126,7 +126,7 @@ test('a past visit from history opens once it is saved', async ({ app, page }) =
   await button(page, 'Save').click();
   await expect(button(page, 'Weather: Snow')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(button(page, /^Fuji-Q Highland, Fri 1 May 2026/)).toBeVisible();
+  await expect(button(page, /^May 1 Fuji-Q Highland/)).toBeVisible();
 });
 
 test('an ad moves nothing by arriving, and is gone offline', async ({ app, page }) => {
