@@ -26,8 +26,8 @@ const JEST: Runner = {
 const PLAYWRIGHT: Runner = {
   args: () => ['--reporter=list,json'],
   count(json) {
-    const { expected, unexpected } = JSON.parse(json).stats;
-    return { passed: expected, failed: unexpected };
+    const { expected, flaky, unexpected } = JSON.parse(json).stats;
+    return { passed: expected + flaky, failed: unexpected };
   },
 };
 
