@@ -94,7 +94,7 @@ test('from Home it takes 1 tap to check in, 2 for a ride, 1 to ride again and 5 
   await button(page, 'Ride').click();
   await button(page, 'Log Takabisha').click();
 
-  await button(page, 'Ride again: Takabisha').click();
+  await button(page, 'Ride again: Takabisha +1').click();
   await expect(shown(page, '2 today · 2 in all')).toBeVisible();
 
   await button(page, 'Ride').click();
@@ -116,7 +116,7 @@ test('a double press logs one ride, and Undo takes it back', async ({ app, page 
   const pressTwice = (name: string) =>
     button(page, name).evaluate((element: HTMLElement) => [element.click(), element.click()]);
   await pressTwice('Log Fujiyama');
-  await pressTwice('Ride again: Fujiyama');
+  await pressTwice('Ride again: Fujiyama +1');
   await expect(shown(page, '2 today · 2 in all')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(shown(page, '1 today · 1 in all')).toBeVisible();
@@ -145,7 +145,7 @@ test('a park and a ride that the catalog lacks are added from their pickers', as
 
   await app.restart();
   await expect(shown(page, '<b>Rooftop</b> Fun')).toBeVisible();
-  await expect(button(page, 'Ride again: Panda car')).toBeVisible();
+  await expect(button(page, 'Ride again: Panda car +1')).toBeVisible();
 });
 
 test('the language follows the phone until Profile changes it', async ({ app, page }) => {

@@ -37,7 +37,7 @@ export const logging = {
     since: 'Since {{time}}',
     openVisit: 'Opens today’s timeline',
     rideAgain: 'Ride again',
-    rideAgainLabel: 'Ride again: {{name}}',
+    rideAgainLabel: 'Ride again: {{name}} +1',
     usualRides: 'Your usual rides',
     todayAndInAll: '{{today, number}} today · {{total, number}} in all',
     inAll: '{{total, number}} in all',

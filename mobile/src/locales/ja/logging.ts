@@ -39,7 +39,7 @@ export const logging: Translation<typeof english> = {
     since: '{{time}}入園',
     openVisit: '今日の記録を開きます',
     rideAgain: 'もう一度乗る',
-    rideAgainLabel: '{{name}}にもう一度乗る',
+    rideAgainLabel: '{{name}}にもう一度乗る +1',
     usualRides: 'いつものライド',
     todayAndInAll: '今日{{today, number}}回・通算{{total, number}}回',
     inAll: '通算{{total, number}}回',
