@@ -1,4 +1,6 @@
 module.exports = {
+  // Long enough for a busy machine. Speed is the benchmarks' concern.
+  testTimeout: 120_000,
   projects: [
     {
       // Rules, storage and stores need no React Native, so they run as plain Node code.

@@ -13,7 +13,8 @@ export const backup = {
     empty: 'Nothing is logged on this phone yet',
     newPhone: 'New phone? Bring your log over from a backup file.',
     action: 'Back up now',
-    actionHint: 'One file with your visits, photos, badges and settings. Store it away from this phone.',
+    actionHint:
+      'One file with your visits, photos, badges and settings. Store it away from this phone.',
     working: 'Making your backup',
     done: 'Backup made',
     gapsTitle: 'This backup is incomplete',

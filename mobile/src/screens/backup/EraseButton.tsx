@@ -35,6 +35,11 @@ export default function EraseButton(): ReactElement {
   }
 
   return (
-    <Button kind="plainDanger" icon="trash-can-outline" label={t('erase.action')} onPress={handlePress} />
+    <Button
+      kind="plainDanger"
+      icon="trash-can-outline"
+      label={t('erase.action')}
+      onPress={handlePress}
+    />
   );
 }
