@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AdSlot from '../../components/AdSlot';
 import TabScreen from '../../components/layout/TabScreen';
 import { useActiveVisit } from '../../hooks/useLog';
+import BackupNotices from '../backup/BackupNotices';
 import DailyStrip from '../community/DailyStrip';
 import { useKeptMeal } from '../meal/useKeptMeal';
 import MergeOffer from '../ownEntries/MergeOffer';
@@ -21,6 +22,7 @@ export default function HomeScreen(): ReactElement {
   return (
     <TabScreen title={t(visit ? 'home.today' : 'common.appName')} accessory={<LevelChip />}>
       <FaultNotice />
+      <BackupNotices />
       {visit ? (
         <>
           <ActiveTicket visit={visit} />
