@@ -1,7 +1,6 @@
 import type { Locale } from '../../mobile/src/device/system';
 import { resolveLanguage } from '../../mobile/src/domain/settings';
-import { thumbnailPath } from '../../mobile/src/domain/visits/photoPaths';
-import { THUMBNAIL_EDGE } from '../../mobile/src/store/photoFiles';
+import { THUMBNAIL_EDGE, thumbnailPath } from '../../mobile/src/domain/visits/photoPaths';
 import { createDice } from '../samples/dice';
 import { drawPhoto } from '../samples/drawPhoto';
 import { generateLog, SAMPLES } from '../samples/generateLog';

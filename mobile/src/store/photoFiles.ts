@@ -3,13 +3,12 @@ import type { Device } from '../device/device';
 import type { PhotoSource } from '../device/images';
 import { Refusal } from '../domain/refusal';
 import type { PhotoFile } from '../domain/visits/inputs';
-import { photoPath, thumbnailPath } from '../domain/visits/photoPaths';
+import { photoPath, THUMBNAIL_EDGE, thumbnailPath } from '../domain/visits/photoPaths';
 import { removePhotoFiles } from '../storage/photoTrash';
 import { StorageError } from '../storage/storageError';
 
 /** A 12-megapixel photo keeps every pixel. */
 const PHOTO_EDGE = 4096;
-export const THUMBNAIL_EDGE = 480;
 
 export interface PickedPhotos {
   files: PhotoFile[];

@@ -9,7 +9,7 @@ import TopBar from '../../components/layout/TopBar';
 import ListRow from '../../components/ListRow';
 import { useLedger } from '../../hooks/useLog';
 import FaultNotice from '../home/FaultNotice';
-import Page from '../transfer/Page';
+import Page from '../../components/layout/Page';
 import BackupNotices from './BackupNotices';
 import BackupTicket from './BackupTicket';
 import EraseButton from './EraseButton';

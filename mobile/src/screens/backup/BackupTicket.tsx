@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
-import Ticket from '../transfer/Ticket';
+import Ticket from '../../components/layout/Ticket';
 import { usePhoneTime } from './usePhoneTime';
 
 interface BackupTicketProps {

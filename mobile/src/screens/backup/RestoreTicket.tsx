@@ -7,7 +7,7 @@ import { addsAnything } from '../../domain/backup/preview';
 import { useFormat } from '../../hooks/useFormat';
 import type { Preview } from '../../store/backup/inspectBackup';
 import { space } from '../../theme/tokens';
-import Ticket from '../transfer/Ticket';
+import Ticket from '../../components/layout/Ticket';
 import { usePhoneTime } from './usePhoneTime';
 
 interface RestoreTicketProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Text from '../../components/Text';
 import { space } from '../../theme/tokens';
-import Ticket from './Ticket';
+import Ticket from '../../components/layout/Ticket';
 
 /** A picture of the kind of list that can be imported. */
 export default function ExampleTable(): ReactElement {

@@ -15,7 +15,7 @@ import { useLedger } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import FaultNotice from '../home/FaultNotice';
 import ActionBar from './ActionBar';
-import Page from './Page';
+import Page from '../../components/layout/Page';
 
 const ICONS: Record<ExportTable, IconName> = {
   rides: RECORD_ICONS.ride,

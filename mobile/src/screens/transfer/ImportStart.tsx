@@ -7,7 +7,7 @@ import { useStores } from '../../hooks/useStores';
 import ActionBar from './ActionBar';
 import EarlierImports from './EarlierImports';
 import ExampleTable from './ExampleTable';
-import Page from './Page';
+import Page from '../../components/layout/Page';
 
 export default function ImportStart(): ReactElement {
   const { t } = useTranslation();

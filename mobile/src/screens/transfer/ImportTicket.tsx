@@ -6,7 +6,7 @@ import Text from '../../components/Text';
 import type { ImportPlan } from '../../domain/transfer/plan';
 import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../theme/tokens';
-import Ticket from './Ticket';
+import Ticket from '../../components/layout/Ticket';
 
 interface ImportTicketProps {
   fileName: string;

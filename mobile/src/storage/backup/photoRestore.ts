@@ -1,9 +1,7 @@
 import type { Device } from '../../device/device';
 import { photoName } from '../../domain/backup/format';
-import { photoPath, thumbnailPath } from '../../domain/visits/photoPaths';
+import { photoPath, THUMBNAIL_EDGE, thumbnailPath } from '../../domain/visits/photoPaths';
 import type { BackupReader } from './backupReader';
-
-const THUMBNAIL_EDGE = 480;
 
 type Pictures = Pick<Device, 'cache' | 'documents' | 'imageResizer'>;
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Surface from '../../components/Surface';
-import TearLine from '../../components/TearLine';
+import Surface from '../Surface';
+import TearLine from '../TearLine';
 import { radius, space } from '../../theme/tokens';
 
 interface TicketProps {
