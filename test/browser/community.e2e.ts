@@ -78,7 +78,7 @@ test('no request ever carries the position', async ({ app, page, baseURL }) => {
   await app.open({ position: { lat: 35.48713, lng: 138.78059 } });
   await expect(dailyStrip(page)).toBeVisible();
   await button(page, 'Check in').click();
-  await button(page, /^\w+ \d+ Fuji-Q Highland/).click();
+  await button(page, /^Fuji-Q Highland/).click();
   await button(page, 'Check in').click();
   await button(page, 'Back').waitFor();
   await addPhoto(app, page);

@@ -71,6 +71,7 @@ test('a photo and a visit are deleted only after a confirmation', async ({ app, 
   await app.chooseFiles(button(page, 'Choose from library'), [await photoFile(), text]);
   await expect(shown(page, '1 photo')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('could not be read as a picture');
+  await button(page, 'Dismiss').click();
   await button(page, 'Open photo 1').click();
   await button(page, 'Delete photo').click();
   await button(page, 'Delete').click();
