@@ -79,6 +79,8 @@ test('a photo and a visit are deleted only after a confirmation', async ({ app, 
 
   await button(page, 'Delete visit').click();
   await button(page, 'Cancel').click();
+  // Any sooner, and it would be taken for a double press.
+  await expect(button(page, 'Delete visit')).toHaveAttribute('aria-busy', 'false');
   await button(page, 'Delete visit').click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'No visits yet')).toBeVisible();
