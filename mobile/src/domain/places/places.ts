@@ -1,5 +1,6 @@
 import type { Catalog, CatalogAttraction, CatalogPark } from '@hanken/contract';
 import { groupBy, once, startCase } from 'es-toolkit';
+import { mergedId } from './merges';
 import type { OwnEntries } from './ownEntries';
 
 /** A catalog park, or one of the user's own, which has no point and only one name. */
@@ -72,8 +73,9 @@ export function placesOf(catalog: Catalog, own: OwnEntries): Places {
   return {
     parks,
     attractions,
-    park: id => parksById().get(own.merges[id] ?? id) ?? { ...BLANK_PARK, id, name: startCase(id) },
-    attraction: id => attractionsById().get(own.merges[id] ?? id) ?? unknownAttraction(id),
+    park: id =>
+      parksById().get(mergedId(id, own.merges)) ?? { ...BLANK_PARK, id, name: startCase(id) },
+    attraction: id => attractionsById().get(mergedId(id, own.merges)) ?? unknownAttraction(id),
     attractionsOf: parkId => byPark()[parkId] ?? [],
   };
 }
