@@ -1,5 +1,6 @@
-import { localDateOf, type Instant } from '../../domain/time';
+import type { Instant } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
+import { usePhoneDate } from '../../hooks/usePhoneDate';
 import { useStores } from '../../hooks/useStores';
 
 type PhoneTime = Record<'date' | 'time' | 'dateAndTime', (at: Instant) => string>;
@@ -8,7 +9,7 @@ type PhoneTime = Record<'date' | 'time' | 'dateAndTime', (at: Instant) => string
 export function usePhoneTime(): PhoneTime {
   const format = useFormat();
   const zone = useStores().device.locale.timeZone();
-  const date = (at: Instant): string => format.date(localDateOf(at, zone), 'short');
+  const date = usePhoneDate();
   const time = (at: Instant): string => format.time(at, zone);
   return { date, time, dateAndTime: at => `${date(at)} ${time(at)}` };
 }

@@ -5,16 +5,17 @@ import Button from '../../components/Button';
 import { reportError } from '../../components/feedback/reportError';
 import Section from '../../components/layout/Section';
 import ListRow from '../../components/ListRow';
-import { localDateOf } from '../../domain/time';
 import { receiptId, type Receipt } from '../../domain/transfer/receipts';
 import { useFormat } from '../../hooks/useFormat';
+import { usePhoneDate } from '../../hooks/usePhoneDate';
 import { useStores } from '../../hooks/useStores';
 import { useUndoImport } from './useUndoImport';
 
 export default function EarlierImports(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { importer, device } = useStores();
+  const phoneDate = usePhoneDate();
+  const { importer } = useStores();
   const { receipts } = useStore(importer.receipts);
   const undo = useUndoImport();
   useEffect(() => {
@@ -23,7 +24,7 @@ export default function EarlierImports(): ReactElement | null {
 
   const summaryOf = ({ runs, rides, credits }: Receipt): string =>
     format.line(
-      format.date(localDateOf(runs[0].at, device.locale.timeZone()), 'short'),
+      phoneDate(runs[0].at),
       rides > 0 && t('units.rides', { count: rides }),
       credits > 0 && t('import.creditCount', { count: credits }),
     );
