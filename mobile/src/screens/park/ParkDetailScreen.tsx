@@ -7,6 +7,7 @@ import Screen from '../../components/layout/Screen';
 import TopBar from '../../components/layout/TopBar';
 import Spinner from '../../components/Spinner';
 import Surface from '../../components/Surface';
+import Tabs from '../../components/Tabs';
 import { lineUpOf } from '../../domain/explore/lineUp';
 import { isLocated, type LocatedPark } from '../../domain/explore/mapBox';
 import { useExplored, useMergedId } from '../../hooks/useExplored';
@@ -18,11 +19,10 @@ import { space } from '../../theme/tokens';
 import EditEntryButton from '../ownEntries/EditEntryButton';
 import EmptyPage from './EmptyPage';
 import LineUpFooter from './LineUpFooter';
-import PageTabs from './PageTabs';
 import ParkActions from './ParkActions';
 import ParkHeader from './ParkHeader';
 import ParkListItem from './ParkListItem';
-import { attractionRows, photoRows, visitRows, type ParkPage } from './parkRows';
+import { attractionRows, PARK_PAGES, photoRows, visitRows, type ParkPage } from './parkRows';
 import RideProgress from './RideProgress';
 
 /** Scrolled this far, the large name is under the top bar, which then takes it over. */
@@ -91,7 +91,11 @@ export default function ParkDetailScreen({
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <ParkHeader park={park} lineUp={lineUp}>
-              <PageTabs current={page} onChange={setPage} />
+              <Tabs
+                tabs={PARK_PAGES.map(value => ({ value, label: t(`park.pages.${value}`) }))}
+                current={page}
+                onChange={setPage}
+              />
               {showsLineUp && (
                 <RideProgress lineUp={lineUp} isFiltered={isFiltered} onFilter={setFiltered} />
               )}
