@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontFor } from '../theme/fonts';
 import type { ColorName } from '../theme/palette';
-import { typeScale, type TextVariant } from '../theme/tokens';
+import { mostGrowth, typeScale, type TextVariant } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 
 interface TextProps extends NativeTextProps {
@@ -10,9 +10,6 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
   centered?: boolean;
 }
-
-/** Text that is already this large grows less with the phone's text size. */
-const LARGE = 22;
 
 export default function Text({
   variant = 'body',
@@ -25,7 +22,7 @@ export default function Text({
   const look = { color: usePalette()[color], fontFamily: fontFor(String(props.children), bold) };
   return (
     <NativeText
-      maxFontSizeMultiplier={metrics.fontSize >= LARGE ? 1.2 : 2}
+      maxFontSizeMultiplier={mostGrowth(metrics.fontSize)}
       {...props}
       style={[
         metrics,

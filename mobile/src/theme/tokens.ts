@@ -20,6 +20,9 @@ export const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
+/** How far the phone's text size may enlarge type. Small type grows most, and never overtakes large. */
+export const mostGrowth = (fontSize: number): number => 0.75 + 15 / fontSize;
+
 export const spring = { mass: 1, damping: 22, stiffness: 220 } as const;
 
 export const PRESSED_OPACITY = 0.7;
