@@ -9,6 +9,7 @@ import { createBrowserDevice } from './device/browserDevice';
 import { openInstallation } from './device/installation';
 import { imitatePhoneRequests } from './device/requests';
 import { createLocale } from './device/system';
+import { imitateTextSize } from './device/textSize';
 import { loadFonts } from './fonts';
 import type { PreviewOptions } from './options';
 
@@ -16,6 +17,7 @@ declare global {
   interface Window {
     /** For the console and the browser tests. */
     device: Device;
+    setTextSize?: (size: number) => void;
   }
 }
 
@@ -36,6 +38,9 @@ export async function launchApp(root: Root, options: PreviewOptions): Promise<vo
   const billing = createBrowserBilling(options.plan);
   device.backButton.subscribe(goBack);
   window.device = device;
+  if (options.text) {
+    window.setTextSize = imitateTextSize(Number(options.text));
+  }
   document.documentElement.lang = locale.languages()[0];
 
   // Benchmarks time the launch from here: a phone does none of the work above.

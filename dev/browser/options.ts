@@ -5,6 +5,12 @@ const optionsSchema = z.object({
   log: z.enum(SAMPLE_NAMES).optional().catch(undefined),
   plan: z.enum(['free', 'pro']).optional().catch(undefined),
   lang: z.enum(['ja', 'en']).optional().catch(undefined),
+  /** The phone's text size, as a multiple of the standard one. */
+  text: z
+    .string()
+    .regex(/^[1-3](\.\d+)?$/)
+    .optional()
+    .catch(undefined),
 });
 
 /** The state that the address asks for, as in `?log=fan&plan=pro&lang=ja`. */

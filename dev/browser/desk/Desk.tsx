@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { PreviewOptions } from '../options';
 import './desk.css';
 import InboxSection from './InboxSection';
-import LanguageSection from './LanguageSection';
 import LogSection from './LogSection';
+import PhoneSettingsSection from './PhoneSettingsSection';
 import PlanSection from './PlanSection';
 import SurroundingsSection from './SurroundingsSection';
 
@@ -25,7 +25,7 @@ export default function Desk({ options }: DeskProps): ReactElement {
         </header>
         <LogSection log={options.log} />
         <PlanSection />
-        <LanguageSection lang={options.lang} />
+        <PhoneSettingsSection {...options} />
         <SurroundingsSection />
         <InboxSection />
       </div>
