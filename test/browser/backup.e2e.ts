@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { pickBy } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from './support';
-import { button, openTab } from './support/onlineSteps';
+import { button, openTab } from './support/steps';
 
 const NOW = '2026-05-04T12:00+09:00';
 

@@ -1,8 +1,8 @@
 import { appendFile, cp } from 'node:fs/promises';
 import path from 'node:path';
 import { expect } from './support';
-import { button, checkInAt } from './support/onlineSteps';
 import { test } from './support/ownBackend';
+import { button, checkIn } from './support/steps';
 
 const NEW_PARK =
   'zephyr-gardens,Zephyr Gardens,ゼファーガーデン,ぜふぁーがーでん,,JP,JP-13,35.62,139.77,Asia/Tokyo,theme,false,,sourced,wikidata\n';
@@ -32,6 +32,6 @@ test('a newly published park is found, and stays through a restart offline', asy
 
   await app.setOffline(true);
   await app.restart();
-  await checkInAt(page, 'Zephyr Gardens');
+  await checkIn(page, 'Zephyr Gardens');
   await expect(page.getByText('Nothing logged yet')).toBeVisible();
 });

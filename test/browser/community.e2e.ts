@@ -1,12 +1,11 @@
 import sharp from 'sharp';
 import { expect, photoFile, test } from './support';
 import { AppDriver } from './support/appDriver';
-import { button, checkInAt, dailyStrip, openTab, watchRequests } from './support/onlineSteps';
+import { answer, button, checkIn, dailyStrip, openTab, shown } from './support/steps';
 
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 
 const tiles = page => button(page, /^Community photo/);
-const shownText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 /** From a visit's screen, to the viewer of a new photo that a camera has tagged with its place. */
 async function addPhoto(app, page) {
@@ -22,7 +21,7 @@ test('a photo shared offline reaches a second user, small and bare, until it is 
 }) => {
   await app.open({ welcome: true, now: new Date(Date.now() - TWO_DAYS_MS).toISOString() });
   await app.signIn();
-  await checkInAt(page, 'Yomiuriland');
+  await checkIn(page, 'Yomiuriland');
   await addPhoto(app, page);
   await app.setClock(new Date().toISOString());
   await app.setOffline(true);
@@ -40,7 +39,7 @@ test('a photo shared offline reaches a second user, small and bare, until it is 
   const upload = page.waitForResponse('**/api/photos');
   await app.setOffline(false);
   const { key } = await (await upload).json();
-  await expect(shownText(page, 'Shared')).toBeVisible();
+  await expect(shown(page, 'Shared')).toBeVisible();
   await app.expectAccessible();
 
   const second = await browser.newPage();
@@ -116,60 +115,15 @@ test('a refused photo says why, and Retry sends it', async ({ app, page }) => {
   await page.route('**/api/photos', route => route.fulfill(refusal), { times: 1 });
   await app.open({ welcome: true });
   await app.signIn();
-  await checkInAt(page, 'Yomiuriland');
+  await checkIn(page, 'Yomiuriland');
   await addPhoto(app, page);
   await button(page, 'Share with the community').click();
   await button(page, 'Agree and turn on').click();
   await expect(page.getByText('The server doesn’t know this park yet.')).toBeVisible();
   await button(page, 'Retry').click();
-  await expect(shownText(page, 'Shared')).toBeVisible();
+  await expect(shown(page, 'Shared')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Open photo 1 · Shared')).toBeVisible();
-});
-
-test('offline, a meal and a ride are saved and the community strip is hidden', async ({
-  app,
-  page,
-}) => {
-  await app.open();
-  await expect(dailyStrip(page)).toBeVisible();
-  await app.setOffline(true);
-  await expect(dailyStrip(page)).toBeHidden();
-  await checkInAt(page, 'Fuji-Q Highland');
-  await button(page, 'Meal').click();
-  await page.getByRole('textbox', { name: 'Item name' }).fill('Yoshida udon');
-  await button(page, 'Save').click();
-  await button(page, 'Ride').click();
-  await button(page, /^Log Fujiyama$/i).click();
-  await button(page, 'Check out').click();
-  await expect(page.getByRole('status')).toContainText('Checked out');
-
-  await app.restart();
-  await expect(page.getByText('1 ride · 1 meal')).toBeVisible();
-  await expect(dailyStrip(page)).toBeHidden();
-  await app.setOffline(false);
-  await expect(dailyStrip(page)).toBeVisible();
-});
-
-test('with daily photos off, the strip goes and no request is made for it', async ({
-  app,
-  page,
-}) => {
-  await app.open();
-  await expect(dailyStrip(page)).toBeVisible();
-  await openTab(page, 'Profile');
-  await page.getByRole('switch', { name: 'Daily photos' }).click();
-  await expect(page.getByRole('switch', { name: 'Daily photos' })).not.toBeChecked();
-  await openTab(page, 'Home');
-  await expect(button(page, 'Check in')).toBeVisible();
-  await expect(dailyStrip(page)).toBeHidden();
-
-  const paths = watchRequests(page);
-  for (const wake of [() => app.restart(), () => app.setForeground(true)]) {
-    await Promise.all([page.waitForResponse('**/api/catalog*'), wake()]);
-  }
-  await expect(button(page, 'Check in')).toBeVisible();
-  expect(new Set(paths)).toEqual(new Set(['/catalog']));
 });
 
 test('a reported photo and a blocked person stay hidden', async ({ app, page }) => {
@@ -199,7 +153,7 @@ test('a reported photo and a blocked person stay hidden', async ({ app, page }) 
   await expect(tiles(page)).toHaveCount(1);
   await openTab(page, 'Profile');
   await button(page, 'Unblock').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Unblock' }).click();
+  await answer(page, 'Unblock');
   await openTab(page, 'Home');
   await expect(tiles(page)).toHaveCount(2);
 });

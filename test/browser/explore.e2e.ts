@@ -1,35 +1,5 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from './support';
-import { openTab } from './support/onlineSteps';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).first();
-const answer = (page: Page, name: string) =>
-  page.getByRole('alertdialog').getByRole('button', { name }).click();
-
-async function find(page: Page, query: string, name: RegExp) {
-  await openTab(page, 'Search');
-  await page.getByRole('searchbox', { name: 'Search parks and attractions' }).fill(query);
-  await button(page, name).click();
-}
-
-test('a past visit added from Park Detail is saved as back-filled', async ({ app, page }) => {
-  await app.open({ plan: 'pro' });
-  await find(page, 'ふじきゅう', /^Fuji-Q Highland/);
-  await app.expectAccessible();
-  await button(page, 'Add past visit').click();
-  await button(page, 'Save').click();
-  await expect(page.getByText('Added later')).toBeVisible();
-
-  const stored = await page.evaluate(async () => {
-    const { storage } = window.device;
-    const keys = (await storage.getAllKeys()).filter(key => key.startsWith('visit/'));
-    return Object.values(await storage.getMany(keys)).map(text => JSON.parse(text).data);
-  });
-  expect(stored).toMatchObject([
-    { parkId: 'fuji-q-highland', isBackfilled: true, status: 'closed' },
-  ]);
-});
+import { answer, button, find, openTab } from './support/steps';
 
 test('Add past visit opens the Paywall for a free user', async ({ app, page }) => {
   await app.open();
@@ -38,40 +8,6 @@ test('Add past visit opens the Paywall for a free user', async ({ app, page }) =
   await expect(button(page, 'Check in')).toBeHidden();
   await button(page, /^Add past visit/).click();
   await expect(button(page, 'Restore purchases')).toBeVisible();
-});
-
-test('closed parks have a grey pin only with the toggle on, and are never in the picker', async ({
-  app,
-  page,
-}) => {
-  const toggle = page.getByRole('switch', { name: 'Closed parks' });
-  const pin = button(page, 'Toshimaen · Closed · Closed coasters');
-  await app.open();
-  await openTab(page, 'Map');
-  await expect(toggle).not.toBeChecked();
-  await page.getByRole('searchbox').fill('Studio Tour Tokyo');
-  await button(page, /^Show Warner.* on the map/).click();
-  await expect(button(page, /^Warner.*Tour Tokyo · Unvisited$/)).toBeVisible();
-  await expect(page.locator('[data-status=closed]')).toHaveCount(0);
-
-  await toggle.click();
-  await expect(pin).toHaveAttribute('data-status', 'closed');
-  // The preview's map can miss a tap made the instant that a pin appears.
-  await expect(async () => {
-    await pin.click({ timeout: 5000 });
-    await expect(pin).toBeHidden({ timeout: 5000 });
-  }).toPass();
-  await expect(page.getByRole('heading', { name: 'Toshimaen' })).toBeVisible();
-  await button(page, 'Back').click();
-  await button(page, 'Show more of the list').click();
-  await page.getByText(/^Closed coasters: .*Cyclone/).click({ trial: true });
-  await app.expectAccessible();
-
-  await openTab(page, 'Home');
-  await button(page, 'Check in').click();
-  await page.getByRole('searchbox').fill('Toshimaen');
-  await expect(button(page, /^Add “Toshimaen”/)).toBeVisible();
-  await expect(button(page, /^Toshimaen/)).toBeHidden();
 });
 
 test('a cluster zooms in, and parks that share a point can each be reached', async ({

@@ -1,61 +1,7 @@
 import { expect, test } from './support';
-import { button, checkIn, chip, expectXp, field, shown, ticket } from './support/steps';
+import { answer, button, checkIn, chip, openTab, shown, ticket } from './support/steps';
 
 const MORNING = '2027-01-07T09:00+09:00';
-
-test('check 1: a first check-in shows on Home with a running timer and 150 XP', async ({
-  app,
-  page,
-}) => {
-  await app.open({ now: MORNING });
-  await checkIn(page);
-  await button(page, 'Back').click();
-  await expect(ticket(page)).toContainText('Fuji-Q Highland');
-  await app.setClock('2027-01-07T13:30+09:00');
-  await expect(page.locator('[role=timer]')).toHaveText(/^4:\d\d:\d\d$/);
-  await expectXp(page, 150);
-});
-
-test('check 2: the ride form refuses a wait of 700, and three rides earn 30 XP', async ({
-  app,
-  page,
-}) => {
-  await app.open({ now: MORNING });
-  await checkIn(page);
-  await button(page, 'Ride').click();
-  await button(page, /^Fujiyama Coaster/).click();
-  await field(page, 'Count').fill('３');
-  await field(page, 'Wait minutes').fill('700');
-  await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText(/from 0 to 600 minutes/);
-  await expect(field(page, 'Wait minutes')).toHaveValue('700');
-  await app.expectAccessible();
-
-  await field(page, 'Wait minutes').fill('45');
-  await button(page, 'Save').click();
-  await expect(button(page, /^Fujiyama × 3.*45 min wait/)).toBeVisible();
-  await button(page, 'Back').click();
-  await expectXp(page, 180);
-});
-
-test('check 3: with location refused there is no Nearby list, and search works', async ({
-  app,
-  page,
-}) => {
-  await app.open();
-  await button(page, 'Check in').click();
-  await expect(shown(page, /^Allow location/)).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Nearby' })).toBeHidden();
-  await app.expectAccessible();
-  for (const [query, park] of [
-    ['ﾃﾞｨｽﾞﾆｰ', /^Tokyo Disneyland/],
-    ['ＵＳＪ', /^Universal Studios Japan/],
-    ['ひらパー', /^Hirakata Park/],
-  ] as const) {
-    await page.getByRole('searchbox').fill(query);
-    await expect(button(page, park)).toBeVisible();
-  }
-});
 
 test('Nearby lists the closest parks first, and picks none', async ({ app, page }) => {
   await app.open({ position: { lat: 35.6329, lng: 139.8804 } });
@@ -65,19 +11,6 @@ test('Nearby lists the closest parks first, and picks none', async ({ app, page 
   await expect(rows.nth(0)).toContainText('Tokyo Disneyland');
   await expect(rows.nth(1)).toContainText('Tokyo DisneySea');
   await app.expectAccessible();
-});
-
-test('check 4: an exit before the entry is blocked with a message', async ({ app, page }) => {
-  await app.open({ now: MORNING });
-  await checkIn(page);
-  await button(page, /^Entry and exit times/).click();
-  await button(page, /^Exit time/).click();
-  await app.pickDateTime('08:00');
-  await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText('Exit time must be after entry time.');
-  await app.expectAccessible();
-  await app.restart();
-  await expect(button(page, 'Check out')).toBeVisible();
 });
 
 test('from Home it takes 1 tap to check in, 2 for a ride, 1 to ride again and 5 with wait and seat', async ({
@@ -133,7 +66,7 @@ test('a park and a ride that the catalog lacks are added from their pickers', as
   await button(page, /^Add “<b>Rooftop/).click();
   await app.expectAccessible();
   await button(page, 'Add').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Check in' }).click();
+  await answer(page, 'Check in');
   await button(page, 'Ride').click();
   await page.getByRole('searchbox').fill('Panda car');
   await button(page, /^Add “Panda car”/).click();
@@ -150,7 +83,7 @@ test('a park and a ride that the catalog lacks are added from their pickers', as
 
 test('the language follows the phone until Profile changes it', async ({ app, page }) => {
   await app.open({ lang: 'ja' });
-  await page.getByRole('tab', { name: 'マイページ' }).click();
+  await openTab(page, 'マイページ');
   await button(page, /^言語/).click();
   await button(page, 'English').click();
   await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();

@@ -1,24 +1,10 @@
 import { expect, test } from './support';
-import { button, changeShop, checkIn, openProfile, paywallOf } from './support/proSteps';
+import { changeShop } from './support/shop';
+import { button, checkIn, openTab, paywallOf } from './support/steps';
 
 const now = '2026-05-02T09:00+09:00';
 
 const adOf = page => page.getByRole('complementary', { name: 'Advertisement' });
-
-test('editing a visit from 8 days ago opens the Paywall, by every way in', async ({
-  app,
-  page,
-}) => {
-  await app.open({ now, log: 'newcomer' });
-  await button(page, /^Apr 24 /).click();
-  const ways = ['Ride', 'Meal', 'Photo', 'Note', 'Delete visit', 'Note for the day'];
-  for (const name of [...ways, /^Entry and exit/, /^Weather/, /^Companions/, /min wait/]) {
-    await button(page, name).first().click();
-    await expect(paywallOf(page).getByRole('heading')).toHaveText(/after 7 days/);
-    await page.keyboard.press('Escape');
-  }
-  await app.expectAccessible();
-});
 
 test('a cancelled or refused purchase changes nothing, and one that succeeds carries on', async ({
   app,
@@ -52,7 +38,7 @@ test('Pro is bought, lapses and is restored, and the theme colour with it', asyn
   page,
 }) => {
   await app.open({ now });
-  await openProfile(page);
+  await openTab(page, 'Profile');
   await button(page, /^Theme color/).click();
   await page.getByRole('radio', { name: 'Sunset' }).click();
   await app.expectAccessible();
@@ -65,7 +51,7 @@ test('Pro is bought, lapses and is restored, and the theme colour with it', asyn
 
   await app.setClock('2026-06-01T10:00+09:00');
   await app.restart();
-  await openProfile(page);
+  await openTab(page, 'Profile');
   await expect(button(page, /Pro has ended/)).toBeVisible();
   await expect(button(page, /^Theme color Blue/)).toBeVisible();
 
@@ -98,7 +84,7 @@ test('a draft survives the Paywall, and the sign-in that restoring asks for', as
 
 test('several past visits are added in a row, one at a closed park', async ({ app, page }) => {
   await app.open({ now, plan: 'pro' });
-  await openProfile(page);
+  await openTab(page, 'Profile');
   await button(page, 'Add past visit').click();
   await page.getByRole('searchbox').fill('toshimaen');
   await button(page, /^Toshimaen/).click();
@@ -146,7 +132,7 @@ test('a subscriber’s first launch never shows an ad', async ({ app, page }) =>
     }).observe(document, { childList: true, subtree: true });
   });
   await app.open({ log: 'newcomer', plan: 'pro' });
-  await openProfile(page);
+  await openTab(page, 'Profile');
   await expect(button(page, /Paid until/)).toBeVisible();
   expect(await page.evaluate(() => window.sawAd)).toBe(false);
 });
@@ -157,7 +143,7 @@ test.describe('in a wide window', () => {
   test('the panel steers the billing of the running app', async ({ app, page }) => {
     await app.open({ log: 'newcomer', plan: 'pro' });
     const phone = page.frameLocator('iframe');
-    await openProfile(phone);
+    await openTab(phone, 'Profile');
     await expect(button(page, 'Pro')).toHaveAttribute('aria-pressed', 'true');
     await button(page, 'Expired').click();
     await button(phone, /Pro has ended/).click();

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { button, checkIn, openProfile, paywallOf } from './support/proSteps';
+import { button, checkIn, openTab, paywallOf } from './support/steps';
 
 const now = '2026-05-02T09:00+09:00';
 
@@ -49,7 +49,7 @@ test('Profile shows the XP, an earned badge’s date and a locked one’s progre
   await app.open({ now });
   await checkIn(page);
   await button(page, 'Back').click();
-  await openProfile(page);
+  await openTab(page, 'Profile');
   await expect(page.getByRole('listitem')).toContainText([/Visits1 × 100/, /New parks1 × 50/]);
   await expect(button(page, 'First Stub, 2 May 2026')).toBeVisible();
   await app.expectAccessible();
@@ -66,7 +66,7 @@ test('Profile shows the XP, an earned badge’s date and a locked one’s progre
 
 test('About has the version, notices, credits and licences', async ({ app, page }) => {
   await app.open();
-  await openProfile(page);
+  await openTab(page, 'Profile');
   await button(page, /^About Version \d/).click();
   await expect(page.getByText('not official for any park').last()).toBeVisible();
   await app.expectAccessible();

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { button, checkInAt, openTab } from './support/onlineSteps';
+import { answer, button, checkIn, openTab } from './support/steps';
 
 const storedToken = page =>
   page.evaluate(async () => JSON.parse(await window.device.keychain.read())?.accessToken);
@@ -68,7 +68,7 @@ test('a server that never answers gets a retry message, and logging works', asyn
   await expect(page.getByRole('alert')).toContainText('try again', { timeout: 40_000 });
   await button(page, 'Back').click();
   await button(page, 'Skip').click();
-  await checkInAt(page, 'Yomiuriland');
+  await checkIn(page, 'Yomiuriland');
   await expect(page.getByText('Nothing logged yet')).toBeVisible();
 });
 
@@ -86,7 +86,7 @@ for (const [action, path] of [
 
     const answer = page.waitForResponse(`**${path}`);
     await button(page, action).click();
-    await page.getByRole('alertdialog').getByRole('button', { name: action }).click();
+    await answer(page, action);
     expect((await answer).status()).toBe(204);
     await expect(button(page, /^Sign in/)).toBeVisible();
     expect(await storedToken(page)).toBeUndefined();

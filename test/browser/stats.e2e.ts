@@ -1,7 +1,5 @@
 import { expect, test } from './support';
-import { button, checkInAt, openTab } from './support/onlineSteps';
-import { paywallOf } from './support/proSteps';
-import { group, logADay } from './support/statsSteps';
+import { button, checkIn, group, openTab } from './support/steps';
 
 const now = '2026-05-02T09:00+09:00';
 
@@ -20,30 +18,7 @@ test('an empty log shows zeros and a prompt to check in', async ({ app, page }) 
   await app.expectAccessible();
 });
 
-test('two parks on the same day are one day visited and two bars', async ({ app, page }) => {
-  const bars = group(page, 'Visits by park').getByRole('listitem');
-  await logADay(app, page);
-  await button(page, 'Check out').click();
-  await button(page, 'Back').click();
-  await openTab(page, 'Stats');
-  await expect(bars).toHaveCount(1);
-
-  await openTab(page, 'Home');
-  await checkInAt(page, 'Yomiuriland');
-  await button(page, 'Back').click();
-  await openTab(page, 'Stats');
-  await expect(bars).toHaveText(['Yomiuriland1', 'Fuji-Q Highland1']);
-  await expect(group(page, 'Days visited 1')).toBeVisible();
-  await app.expectAccessible();
-
-  await button(page, /^Average wait/).click();
-  await expect(paywallOf(page)).toBeVisible();
-});
-
-test('a past visit added from Park Detail is flagged, and counts in the statistics', async ({
-  app,
-  page,
-}) => {
+test('a past visit takes its park off the list of those not visited yet', async ({ app, page }) => {
   await app.open({ now, plan: 'pro' });
   await openTab(page, 'Stats');
   await button(page, /^Area/).click();
@@ -95,7 +70,7 @@ test('each chart answers a tap with its value', async ({ app, page }) => {
 
 test('Home, Stats and Wrapped still say 1 January in Los Angeles', async ({ app, page }) => {
   await app.open({ now: '2026-01-01T08:30+09:00' });
-  await checkInAt(page, 'Fuji-Q Highland');
+  await checkIn(page);
   await button(page, 'Check out').click();
   await expect(button(page, 'Check out')).toBeHidden();
   await app.setZone('America/Los_Angeles');

@@ -1,14 +1,13 @@
 import path from 'node:path';
 import { expect, test } from './support';
+import { button, group, openTab } from './support/steps';
 
 const fixture = (name: string) => path.join(__dirname, '../fixtures/imports', name);
 const csv = (buffer: Buffer) => ({ name: 'rides.csv', mimeType: 'text/csv', buffer });
 const lines = (...rows: string[]) => csv(Buffer.from(rows.join('\n')));
-const button = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const figure = (page, name: string) => page.getByRole('group', { name, exact: true });
 
 async function openFromProfile(page, row: RegExp) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await button(page, row).click();
 }
 
@@ -26,7 +25,7 @@ test('a list from Japanese Excel is imported, and undone after a restart', async
   await expect(page.getByText('Fujiyama × 3')).toBeVisible();
   await app.expectAccessible();
   await button(page, 'Import 4 rows').click();
-  await expect(figure(page, 'Imported 4')).toBeVisible();
+  await expect(group(page, 'Imported 4')).toBeVisible();
 
   await app.restart();
   await expect(page.getByText('Universal Studios Japan').first()).toBeVisible();
@@ -51,7 +50,7 @@ test('a free user’s answers survive the Paywall', async ({ app, page }) => {
       ',,Omnibus,lots',
     ),
   );
-  await expect(figure(page, 'Unresolved 3')).toBeVisible();
+  await expect(group(page, 'Unresolved 3')).toBeVisible();
   await app.expectAccessible();
 
   await button(page, /03\/04\/2019/).click();
@@ -60,17 +59,17 @@ test('a free user’s answers survive the Paywall', async ({ app, page }) => {
   await button(page, /Tokyo Disneyland/).click();
   await button(page, /Zzyzx/).click();
   await button(page, 'Add as my own').click();
-  await page.getByRole('tab', { name: 'Columns' }).click();
+  await openTab(page, 'Columns');
   await button(page, /goes/).click();
   await button(page, 'Count').click();
-  await page.getByRole('tab', { name: 'Left out 1' }).click();
+  await openTab(page, 'Left out 1');
   await expect(page.getByText('The count “lots” is not a whole number')).toBeVisible();
 
   await button(page, 'Import 2 rows').click();
   await button(page, /^Subscribe/).click();
   await button(page, 'Import the rest').click();
-  await expect(figure(page, 'Imported 2')).toBeVisible();
-  await expect(figure(page, 'Rides 4')).toBeVisible();
+  await expect(group(page, 'Imported 2')).toBeVisible();
+  await expect(group(page, 'Rides 4')).toBeVisible();
 });
 
 test('a file that is no table gets a message', async ({ app, page }) => {
@@ -89,6 +88,6 @@ test('export is free, and its rides file adds nothing to the log', async ({ app,
 
   await button(page, 'Back').click();
   await preview(app, page, csv(files.find(({ name }) => name.includes('rides')).buffer));
-  await expect(figure(page, 'Already in your log 250')).toBeVisible();
+  await expect(group(page, 'Already in your log 250')).toBeVisible();
   await expect(button(page, 'Nothing to import')).toBeDisabled();
 });

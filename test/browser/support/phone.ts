@@ -28,3 +28,17 @@ export const PHONE: BrowserContextOptions = {
 
 /** The status bar and the home bar. */
 export const SAFE_AREA = { top: 47, bottom: 34 };
+
+export interface Display {
+  width: number;
+  height: number;
+  insets: typeof SAFE_AREA;
+  textSize: number;
+}
+
+/** The smallest phone, a small one with the largest text that the app draws, and the largest. */
+export const DISPLAYS = {
+  narrow: { width: 320, height: 568, insets: { top: 20, bottom: 0 }, textSize: 1 },
+  largeText: { width: 375, height: 667, insets: { top: 20, bottom: 0 }, textSize: 2 },
+  wide: { width: 430, height: 932, insets: { top: 59, bottom: 34 }, textSize: 1 },
+} satisfies Record<string, Display>;
