@@ -17,6 +17,8 @@ async function fullPhone() {
 
 async function expectAsNew(device) {
   await launch(device);
+  // It stays until the server has confirmed the sign-out.
+  device.storage.values.delete('revocations');
   expect(device.storage.values).toEqual((await launch()).device.storage.values);
   expect([...device.documents.paths(), ...device.cache.paths()]).toEqual([]);
   expect(await device.keychain.read()).toBeNull();
