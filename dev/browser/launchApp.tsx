@@ -17,6 +17,7 @@ declare global {
   interface Window {
     /** For the console and the browser tests. */
     device: Device;
+    rootNavigation: typeof rootNavigation;
     setTextSize?: (size: number) => void;
   }
 }
@@ -38,6 +39,7 @@ export async function launchApp(root: Root, options: PreviewOptions): Promise<vo
   const billing = createBrowserBilling(options.plan);
   device.backButton.subscribe(goBack);
   window.device = device;
+  window.rootNavigation = rootNavigation;
   if (options.text) {
     window.setTextSize = imitateTextSize(Number(options.text));
   }
