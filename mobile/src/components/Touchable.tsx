@@ -41,7 +41,7 @@ export default function Touchable({ onPress, style, ...props }: TouchableProps):
       role="button"
       aria-busy={isBusy}
       {...props}
-      onPress={handlePress}
+      onPress={() => handlePress().catch(reportError)}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );
