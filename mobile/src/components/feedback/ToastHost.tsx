@@ -16,6 +16,8 @@ import { useEntrance } from './useEntrance';
 
 const BRIEF_MS = 3000;
 const LONG_MS = 6000;
+/** Clears a screen's Back button and a form's Close. */
+const BELOW_HEADER = 84;
 
 function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const { message, isError, action } = toast;
@@ -41,7 +43,9 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   }
 
   // Undo sits under the thumb. An error goes to the top, where no keyboard can hide it.
-  const place = isError ? [styles.error, { top: insets.top + space.md }] : { bottom: clearance };
+  const place = isError
+    ? [styles.error, { top: insets.top + BELOW_HEADER }]
+    : { bottom: clearance };
   return (
     <Animated.View
       role={isError ? 'alert' : 'status'}
