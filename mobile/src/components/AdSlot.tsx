@@ -45,7 +45,13 @@ function AdSlot(): ReactElement | null {
 export default memo(AdSlot);
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  remove: { minHeight: size.touch, justifyContent: 'center', paddingLeft: space.lg },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+  },
+  remove: { minHeight: size.touch, justifyContent: 'center' },
   banner: { height: BANNER_HEIGHT, borderRadius: radius.tag, overflow: 'hidden' },
 });

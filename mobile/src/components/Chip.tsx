@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/palette';
-import { radius, size, space } from '../theme/tokens';
+import { size, space } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import Icon, { type IconName } from './Icon';
 import Text from './Text';
@@ -40,11 +40,7 @@ export default function Chip({
       {...props}
       style={[styles.chip, look, style]}>
       {icon && <Icon name={icon} size={18} color={iconColor ?? content} />}
-      <Text
-        variant={isChoice ? 'label' : 'detail'}
-        color={content}
-        numberOfLines={1}
-        style={styles.label}>
+      <Text variant={isChoice ? 'label' : 'detail'} color={content} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={content} />}
@@ -62,7 +58,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.md + 2,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: size.touch / 2,
     borderWidth: 1,
   },
   label: { flexShrink: 1 },

@@ -19,7 +19,7 @@ export default function TopBar({ title, children }: TopBarProps): ReactElement {
       <IconButton icon="arrow-left" label={t('common.back')} onPress={useGoBack()} />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text role="heading" variant="heading">
             {title}
           </Text>
         ) : null}
