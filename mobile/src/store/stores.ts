@@ -39,7 +39,7 @@ export function createApp(environment: Environment, restart: () => void): Applic
   const explore = createExplore(base);
   const share = createShare(base);
   const transfer = createTransfer(base);
-  const backup = createBackup(base, restart);
+  const backup = createBackup({ ...base, ...transfer.stores }, restart);
   const others = [pro, account, explore, share, transfer, backup];
 
   return {

@@ -25,7 +25,7 @@ export const LIMITS = {
   firstDate: '1950-01-01',
 } as const;
 
-const instant = z.iso.datetime({ precision: 3 });
+const instant = z.iso.datetime({ precision: 3, abort: true });
 const text = (limit: number): z.ZodString => z.string().refine(value => fitsIn(value, limit));
 const whole = ({ min, max }: Range): z.ZodInt => z.int().min(min).max(max);
 const ids = { id: z.uuid(), visitId: z.uuid() };
@@ -64,38 +64,43 @@ export type Photo = z.infer<typeof photoSchema>;
 const noteSchema = z.object({ ...ids, text: text(LIMITS.note).min(1), at: instant });
 export type NoteEntry = z.infer<typeof noteSchema>;
 
-/** A visit with all that it holds: the unit that is stored, and checked on every way in. */
-export const visitSchema = z
-  .object({
-    id: z.uuid(),
-    parkId: z.string().min(1),
-    /** The park's zone when the visit was made. All of its times are shown in it. */
-    timeZone: z.string().refine(isTimeZone),
-    /** The local date of `entryAt`, which all of its records belong to. */
-    date: z.iso.date(),
-    entryAt: instant,
-    /** Null while active, and on a closed visit whose exit was not recorded. */
-    exitAt: instant.nullable(),
-    weather: z.enum(WEATHERS).nullable(),
-    companions: z.array(text(LIMITS.companion).min(1)),
-    note: text(LIMITS.note),
-    isBackfilled: z.boolean(),
-    status: z.enum(['active', 'closed']),
-    /** The queue that the user is standing in. */
-    queue: z.object({ attractionId: z.string().min(1), startedAt: instant }).nullable(),
-    createdAt: instant,
-    updatedAt: instant,
-    rides: z.array(rideSchema),
-    meals: z.array(mealSchema),
-    photos: z.array(photoSchema),
-    notes: z.array(noteSchema),
-  })
-  .refine(
+const fieldsSchema = z.object({
+  id: z.uuid(),
+  parkId: z.string().min(1),
+  /** The park's zone when the visit was made. All of its times are shown in it. */
+  timeZone: z.string().refine(isTimeZone),
+  /** The local date of `entryAt`, which all of its records belong to. */
+  date: z.iso.date(),
+  entryAt: instant,
+  /** Null while active, and on a closed visit whose exit was not recorded. */
+  exitAt: instant.nullable(),
+  weather: z.enum(WEATHERS).nullable(),
+  companions: z.array(text(LIMITS.companion).min(1)),
+  note: text(LIMITS.note),
+  isBackfilled: z.boolean(),
+  status: z.enum(['active', 'closed']),
+  /** The queue that the user is standing in. */
+  queue: z.object({ attractionId: z.string().min(1), startedAt: instant }).nullable(),
+  createdAt: instant,
+  updatedAt: instant,
+  rides: z.array(rideSchema),
+  meals: z.array(mealSchema),
+  photos: z.array(photoSchema),
+  notes: z.array(noteSchema),
+});
+
+/**
+ * A visit with all that it holds: the unit that is stored, and checked on every way in. It is
+ * compiled because that check is most of the work of a restore or an import.
+ */
+export const visitSchema = z.compile(
+  fieldsSchema.refine(
     visit =>
       visit.date === localDateOf(visit.entryAt, visit.timeZone) &&
       (visit.exitAt === null || (visit.status === 'closed' && visit.exitAt > visit.entryAt)),
-    { error: 'The times of the visit disagree', when: ({ issues }) => issues.length === 0 },
-  );
+    'The times of the visit disagree',
+  ),
+);
 export type Visit = z.infer<typeof visitSchema>;
 
 /** One visit's part in a write. `before` is null for a new visit, `after` for a deleted one. */
