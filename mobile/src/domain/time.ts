@@ -45,6 +45,10 @@ export function addDays(date: LocalDate, days: number): LocalDate {
   return datePart(toInstant(Date.parse(date) + days * DAY));
 }
 
+export function endOfParkDay(date: LocalDate): WallTime {
+  return `${addDays(date, 1)}T${DAY_ENDS}`;
+}
+
 export function daysBetween(from: LocalDate, to: LocalDate): number {
   return Math.round((Date.parse(to) - Date.parse(from)) / DAY);
 }

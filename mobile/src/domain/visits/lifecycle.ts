@@ -1,4 +1,4 @@
-import { addDays, DAY_ENDS, localDateOf, SECOND, toInstant, wallTimeOf } from '../time';
+import { addDays, endOfParkDay, localDateOf, SECOND, toInstant, wallTimeOf } from '../time';
 import type { Visit } from './visit';
 
 export function openVisit(id: string, park: { id: string; timeZone: string }, now: number): Visit {
@@ -31,7 +31,7 @@ export function isBlank({ rides, meals, photos, notes, companions, note }: Visit
 
 /** Whether the park's clock has reached 04:00 on the day after the visit's date. */
 export function isDayOver(visit: Visit, now: number): boolean {
-  return wallTimeOf(now, visit.timeZone) >= `${addDays(visit.date, 1)}T${DAY_ENDS}`;
+  return wallTimeOf(now, visit.timeZone) >= endOfParkDay(visit.date);
 }
 
 export function closeWithoutExit(visit: Visit): Visit {

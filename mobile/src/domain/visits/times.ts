@@ -4,6 +4,7 @@ import {
   datePart,
   DAY_ENDS,
   daysBetween,
+  endOfParkDay,
   instantOf,
   localDateOf,
   shiftDays,
@@ -14,6 +15,8 @@ import {
   type WallTime,
 } from '../time';
 import { LIMITS, type Visit } from './visit';
+
+const CLOSING_TIMES = ['18:00', '21:00'];
 
 export interface TimesInput {
   entry: WallTime;
@@ -61,10 +64,12 @@ export function withEntry({ entry, exit }: TimesInput, next: WallTime): TimesInp
   return { entry: next, exit: exit && `${addDays(datePart(exit), days)}T${timePart(exit)}` };
 }
 
-/** Where the exit's picker starts: now on the day itself, and afterwards a usual closing time. */
+/** Where the exit's picker starts: now until the park's day ends, and then a likely closing time. */
 export function suggestedExit(entry: WallTime, zone: string, now: number): WallTime {
   const clock = wallTimeOf(now, zone);
-  return datePart(clock) === datePart(entry) ? clock : `${datePart(entry)}T18:00`;
+  const dayEnd = endOfParkDay(datePart(entry));
+  const closings = CLOSING_TIMES.map(time => `${datePart(entry)}T${time}`);
+  return clock < dayEnd ? clock : (closings.find(closing => closing > entry) ?? dayEnd);
 }
 
 function moveRecords(visit: Visit, days: number): Partial<Visit> {

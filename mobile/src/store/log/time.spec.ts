@@ -3,7 +3,7 @@ import { launch, setClock } from '../../../../test/support/app';
 import { aVisit, DISNEYSEA, FUJI_Q, FUJIYAMA, ride, seed } from '../../../../test/support/visits';
 import { wallTimeOf } from '../../domain/time';
 import { minutesInPark, timelineOf } from '../../domain/visits/timeline';
-import { retime, timesOf } from '../../domain/visits/times';
+import { retime, suggestedExit, timesOf } from '../../domain/visits/times';
 
 const ANAHEIM = 'disneyland';
 
@@ -39,6 +39,23 @@ describe('the park’s zone', () => {
       await reopened.visits.setTimes(id, timesOf(reopened.log.visit(id)));
       expect(reopened.log.visit(id).exitAt).toBe('2027-01-05T05:00:00.000Z');
     }
+  });
+
+  it('is the phone’s on arriving at a park that the user added from home', async () => {
+    const { catalog, device } = await launch();
+    const parkId = await catalog.addPark('Knoebels');
+    setClock('2026-07-04T12:00-04:00');
+    const there = await launch(phoneIn('America/New_York', { storage: device.storage }));
+    const id = await there.visits.checkIn(parkId);
+    expect(timesOf(there.log.visit(id)).entry).toBe('2026-07-04T12:00');
+    const home = await launch(device);
+    expect(home.catalog.getState().places.park(parkId).timeZone).toBe('America/New_York');
+  });
+
+  it('is Japan’s for a park added on a phone whose zone is unknown', async () => {
+    const app = await launch(phoneIn('GMT+09:00'));
+    const id = await app.visits.checkIn(await app.catalog.addPark('屋上遊園地'));
+    expect(app.log.visit(id).timeZone).toBe('Asia/Tokyo');
   });
 
   it('gives a 00:30 ride to the entry date, after the evening’s rides', async () => {
@@ -138,6 +155,16 @@ describe('entry and exit', () => {
     const times = { entry: `2027-01-07T${entry}`, exit: exit && `2027-01-07T${exit}` };
     await expect(app.visits.setTimes(id, times)).rejects.toThrow(message);
     expect(visit()).toBe(before);
+  });
+
+  it.each([
+    ['09:00', '2027-01-08T00:30', '2027-01-08T00:30'],
+    ['09:00', '2027-01-08T04:00', '2027-01-07T18:00'],
+    ['18:00', '2027-01-09T12:00', '2027-01-07T21:00'],
+    ['22:00', '2027-01-09T12:00', '2027-01-08T04:00'],
+  ])('suggests an exit after an entry at %s, when it is %s', (entry, clock, exit) => {
+    const now = Date.parse(`${clock}+09:00`);
+    expect(suggestedExit(`2027-01-07T${entry}`, 'Asia/Tokyo', now)).toBe(exit);
   });
 
   it('refuses a ride in the future', async () => {

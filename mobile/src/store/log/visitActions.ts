@@ -35,7 +35,7 @@ export interface VisitActions {
 
 export function createVisitActions(log: LogStore, catalog: CatalogStore): VisitActions {
   const checkIn: VisitActions['checkIn'] = async (parkId, { leaving, companions = [] } = {}) => {
-    const park = catalog.getState().places.park(parkId);
+    const park = catalog.arriveAt(parkId);
     if (park.closed) {
       throw new Refusal('rules.parkClosed');
     }
