@@ -33,20 +33,20 @@ export function useVisit(id: string): Visit | undefined {
 
 /**
  * Every visit, newest first, or null until all are read. It stands still while the screen is out of
- * sight, so that a save elsewhere never pays for this screen's sums.
+ * sight or doesn't want it, so that a save elsewhere never pays for this screen's sums.
  */
-export function useHistory(): readonly Visit[] | null {
+export function useHistory(isWanted = true): readonly Visit[] | null {
   const { log } = useStores();
-  const isFocused = useIsFocused();
+  const isLive = useIsFocused() && isWanted;
   const lastSeen = useRef<readonly Visit[] | null>(null);
   const history = useStore(log, state =>
-    isFocused && state.isComplete ? log.history() : lastSeen.current,
+    isLive && state.isComplete ? log.history() : lastSeen.current,
   );
   useEffect(() => {
     lastSeen.current = history;
-    if (isFocused && !history) {
+    if (isLive && !history) {
       log.loadAll().catch(reportError);
     }
-  }, [log, history, isFocused]);
+  }, [log, history, isLive]);
   return history;
 }
