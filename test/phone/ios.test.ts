@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseProject } from '@bacons/xcode/json';
+import { uniq } from 'es-toolkit';
 import { XMLValidator } from 'fast-xml-parser';
 import { parse as parsePlist } from 'plist';
 import sharp from 'sharp';
@@ -56,6 +57,20 @@ test('the version and team come from the settings, which no configuration overri
     expect(read(IOS, 'Podfile')).toContain(`${name} = #{`);
     expect(ofKind('XCBuildConfiguration').filter(it => name in it.buildSettings)).toEqual([]);
   }
+});
+
+test('the app has the scene that iOS 27 requires, and one oldest iOS for it and its pods', () => {
+  const [scene] =
+    info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const delegate = scene.UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+  const targets = ofKind('XCBuildConfiguration').map(({ buildSettings }) =>
+    String(buildSettings.IPHONEOS_DEPLOYMENT_TARGET),
+  );
+
+  expect(read(IOS, 'Hanken/AppDelegate.swift')).toContain(
+    `class ${delegate}: UIResponder, UIWindowSceneDelegate`,
+  );
+  expect(uniq(targets)).toEqual([read(IOS, 'Podfile').match(/oldest_ios = '(.+)'/)![1]]);
 });
 
 test('asks for the camera, photos and position alone, and says why in both languages', () => {
