@@ -31,6 +31,7 @@ export interface Device {
   viewCapture: ViewCapture;
   /** Opens this app's page in the system's settings, where permissions are changed. */
   openSettings(): Promise<void>;
+  isScreenReaderOn(): Promise<boolean>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Pager: ComponentType<PagerProps>;
   /** Null on an Android build with no map key, where mounting a map would crash. */

@@ -1,6 +1,6 @@
 import { CachesDirectoryPath, DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 import type { Device } from '../device';
 import { createArchiver } from './archiver';
 import DateTimePicker from './DateTimePicker';
@@ -37,6 +37,7 @@ export function createNativeDevice(build: { hasAndroidMapsKey: boolean }): Devic
     shareSheet,
     viewCapture,
     openSettings: () => Linking.openSettings(),
+    isScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),
     DateTimePicker,
     Pager,
     MapCanvas: Platform.OS === 'android' && !build.hasAndroidMapsKey ? null : MapCanvas,
