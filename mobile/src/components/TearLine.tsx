@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
 import { surfaces } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
 
@@ -12,6 +11,8 @@ interface TearLineProps {
   behind?: string;
 }
 
+const STROKE = 2;
+
 /** Where a ticket tears: a dashed line between two notches. */
 export default function TearLine({
   vertical,
@@ -19,30 +20,40 @@ export default function TearLine({
   behind = surfaces.dark.ground,
 }: TearLineProps): ReactElement {
   const { border } = usePalette();
-  const [from, to] = ['0%', '100%'].map(end =>
-    vertical ? { x: notch, y: end } : { x: end, y: notch },
-  );
+  const disc = [
+    { width: notch * 2, height: notch * 2, borderRadius: notch, backgroundColor: behind },
+    vertical ? { marginVertical: -notch } : { marginHorizontal: -notch },
+  ];
   return (
-    <View
-      aria-hidden
-      style={[styles.line, vertical ? { width: notch * 2 } : { height: notch * 2 }]}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Line
-          x1={from.x}
-          y1={from.y}
-          x2={to.x}
-          y2={to.y}
-          stroke={border}
-          strokeWidth={2}
-          strokeDasharray="6 5"
-        />
-        <Circle cx={from.x} cy={from.y} r={notch} fill={behind} />
-        <Circle cx={to.x} cy={to.y} r={notch} fill={behind} />
-      </Svg>
+    <View aria-hidden style={[styles.line, !vertical && styles.row]}>
+      <View style={[styles.slit, vertical ? styles.upright : styles.level]}>
+        <View style={[styles.dashes, { borderColor: border }]} />
+      </View>
+      <View style={disc} />
+      <View style={disc} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { alignSelf: 'stretch' },
+  line: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+  },
+  row: { flexDirection: 'row' },
+  // iOS dashes a border only if it goes all the way round, so a slit shows one side of a box.
+  slit: { position: 'absolute', overflow: 'hidden' },
+  upright: { width: STROKE, top: 0, bottom: 0 },
+  level: { height: STROKE, left: 0, right: 0 },
+  dashes: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: -4 * STROKE,
+    bottom: -4 * STROKE,
+    borderWidth: STROKE,
+    borderStyle: 'dashed',
+  },
 });
