@@ -13,7 +13,7 @@ import {
 } from '../domain/time';
 import { isSeat } from '../domain/visits/visit';
 import type { en } from './en';
-import { i18n } from './i18n';
+import { i18n, numberFormatFor } from './i18n';
 
 // Importing a locale switches moment to it. Each call below names its own instead.
 moment.locale('en');
@@ -50,8 +50,7 @@ const hoursAndMinutes = (minutes: number): string =>
 
 export const formatFor = memoize((language: Language): Format => {
   const t = i18n.getFixedT(language);
-  const numbers = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
-  const number = (value: number): string => numbers.format(value);
+  const number = (value: number): string => numberFormatFor(language).format(value);
   const line: Format['line'] = (...parts) => compact(parts).join(t('common.separator'));
   const measure = (value: number | null, unit: string): string =>
     `${value === null ? UNKNOWN : number(value)} ${unit}`;
