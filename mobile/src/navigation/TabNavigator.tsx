@@ -19,7 +19,8 @@ export default function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Search" component={SearchScreen} />
-      <Tabs.Screen name="Map" component={MapScreen} />
+      {/* iOS discards a frozen tab's native views, and the map's camera with them. */}
+      <Tabs.Screen name="Map" component={MapScreen} options={{ freezeOnBlur: false }} />
       <Tabs.Screen name="Stats" component={StatsScreen} />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
