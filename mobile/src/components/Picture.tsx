@@ -30,6 +30,7 @@ export default function Picture({ uri, label, fit = 'cover', style }: PicturePro
   return (
     <Image
       source={{ uri }}
+      accessible={label !== undefined}
       aria-label={label}
       resizeMode={fit}
       onError={() => setFailedUri(uri)}

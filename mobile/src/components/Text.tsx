@@ -9,6 +9,7 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export default function Text({
@@ -23,6 +24,8 @@ export default function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={mostGrowth(metrics.fontSize)}
+      // React Native reads `aria-live` on a View only.
+      accessibilityLiveRegion={props['aria-live']}
       {...props}
       style={[
         metrics,

@@ -39,8 +39,9 @@ export default function Touchable({ onPress, style, ...props }: TouchableProps):
   return (
     <Pressable
       role="button"
-      aria-busy={isBusy}
       {...props}
+      // Not `aria-busy`: Android would go on reading "busy" in place of the control's text.
+      disabled={isBusy || props.disabled}
       onPress={() => handlePress().catch(reportError)}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />

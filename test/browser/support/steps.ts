@@ -2,17 +2,13 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 import type { AppDriver, OpenOptions } from './appDriver';
 
-type Scope = Pick<Page, 'getByRole' | 'locator'>;
+type Scope = Pick<Page, 'getByRole'>;
 
 /** Matches a name that starts with this text. */
 export const starting = (text: string): RegExp => new RegExp(`^${escapeRegExp(text)}`);
 
-/** Once it takes presses: a button ignores them for a moment after the last one. */
-export function button(page: Scope, name: string | RegExp): Locator {
-  return page
-    .getByRole('button', { name, exact: true })
-    .and(page.locator(':not([aria-busy=true])'));
-}
+export const button = (scope: Scope, name: string | RegExp): Locator =>
+  scope.getByRole('button', { name, exact: true });
 
 export const field = (scope: Scope, name: string): Locator =>
   scope.getByRole('textbox', { name, exact: true });

@@ -46,6 +46,7 @@ export default function Dialog({
             role="alertdialog"
             aria-modal
             aria-label={title}
+            onAccessibilityEscape={handleCancel}
             style={styles.dialog}>
             <ScrollView bounces={false} contentContainerStyle={styles.texts}>
               <Text role="heading" variant="heading">
