@@ -7,7 +7,7 @@ it('writes dates, durations and places as each language does', () => {
     'Thu 7 Jan 2027',
     '2027年1月7日（木）',
   ]);
-  expect([45, 420, 680].map(en.duration)).toEqual(['45 min', '7 h', '11 h 20 min']);
+  expect([45, 420, 680].map(en.duration)).toEqual(['45 min', '7 h', '11\u00a0h\u00a020\u00a0min']);
   expect(ja.duration(680)).toBe('11時間20分');
   expect([
     ja.region({ country: 'JP', region: 'JP-19' }),

@@ -35,7 +35,7 @@ export const common = {
   units: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',
-    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
     rides_one: '{{count, number}} ride',
     rides_other: '{{count, number}} rides',
     meals_one: '{{count, number}} meal',
