@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { confirmDiscard } from '../components/feedback/confirm';
 import { useGoBack } from './useGoBack';
 
@@ -13,8 +13,8 @@ export function useLeaveGuard(isDirty: boolean): () => void {
       navigation.dispatch(data.action);
     }
   });
-  return () => {
+  return useCallback(() => {
     isSaved.current = true;
     goBack();
-  };
+  }, [goBack]);
 }
