@@ -14,9 +14,3 @@ body {
   display: flex;
   flex-direction: column;
 }
-
-.notice {
-  margin: auto;
-  color: #9ca3af;
-  font: 14px Geist-Regular;
-}

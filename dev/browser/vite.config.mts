@@ -1,5 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { coastlines } from './device/map/coastlinesPlugin.mts';
 import { worklets } from './workletsPlugin.mts';
 
 /** Libraries ship their browser code as `.web.js` files. */
@@ -12,7 +13,7 @@ export default defineConfig(({ mode }) => {
     appType: 'mpa',
     cacheDir: '../../.cache/vite',
     clearScreen: false,
-    plugins: [worklets(), react()],
+    plugins: [worklets(), react(), coastlines()],
     define,
     resolve: {
       // Vite's default adds `jsnext:main`, which gives moment's locales a second copy of moment.

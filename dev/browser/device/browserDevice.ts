@@ -33,6 +33,7 @@ export function createBrowserDevice(installation: Installation, locale: Locale):
     shareSheet,
     viewCapture,
     openSettings,
+    isScreenReaderOn: async () => false,
     DateTimePicker,
     Pager,
     MapCanvas,
