@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { providePaywall } from './src/components/feedback/paywall';
 import RootNavigator from './src/navigation/RootNavigator';
-import CelebrationHost from './src/screens/badges/CelebrationHost';
 import CrashScreen from './src/screens/launch/CrashScreen';
 import Launch from './src/screens/launch/Launch';
 import { presentPaywall } from './src/screens/pro/presentPaywall';
@@ -24,7 +23,6 @@ export default function App(environment: Environment): ReactElement {
           <ErrorBoundary FallbackComponent={CrashScreen}>
             <AccentProvider>
               <RootNavigator />
-              <CelebrationHost />
             </AccentProvider>
           </ErrorBoundary>
         </Launch>

@@ -8,11 +8,13 @@ import Text from '../Text';
 
 interface TopBarProps {
   title?: string;
+  /** Shares the title's place. */
+  overTitle?: ReactNode;
   /** Icon buttons at the far end. */
   children?: ReactNode;
 }
 
-export default function TopBar({ title, children }: TopBarProps): ReactElement {
+export default function TopBar({ title, overTitle, children }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
@@ -23,6 +25,7 @@ export default function TopBar({ title, children }: TopBarProps): ReactElement {
             {title}
           </Text>
         ) : null}
+        {overTitle}
       </View>
       {children}
     </View>

@@ -11,6 +11,7 @@ import { useStores } from '../../hooks/useStores';
 import AccountSection from '../account/AccountSection';
 import BackupRow from '../backup/BackupRow';
 import BadgeSection from '../badges/BadgeSection';
+import Celebration from '../badges/Celebration';
 import OwnEntriesRow from '../ownEntries/OwnEntriesRow';
 import AddPastVisitRow from '../pastVisit/AddPastVisitRow';
 import SubscriptionSection from '../pro/SubscriptionSection';
@@ -25,7 +26,10 @@ export default function ProfileScreen(): ReactElement {
   const { version } = useStores().config;
   const isPro = useIsPro();
   return (
-    <TabScreen title={t('tabs.Profile')} accessory={isPro && <Tag label={t('pro.short')} />}>
+    <TabScreen
+      title={t('tabs.Profile')}
+      overTitle={<Celebration />}
+      accessory={isPro && <Tag label={t('pro.short')} />}>
       <LevelCard />
       <BadgeSection />
       <SubscriptionSection />
