@@ -32,7 +32,7 @@ export default function LeafletMarker({ map, marker, onPress }: LeafletMarkerPro
   return createPortal(
     marker.kind === 'cluster' ? (
       <button className="map-cluster" aria-label={marker.label}>
-        {marker.count}
+        <span>{marker.count}</span>
       </button>
     ) : (
       <button className="map-pin" aria-label={marker.label} data-status={marker.status}>

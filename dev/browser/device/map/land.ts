@@ -1,35 +1,34 @@
-import type { MultiPolygon, Polygon, Position } from 'geojson';
-import type { LatLngTuple } from 'leaflet';
-import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
-import detailedAtlas from 'world-atlas/countries-10m.json?raw';
-import coarseAtlas from 'world-atlas/countries-50m.json?raw';
+import { remove } from 'es-toolkit';
+import L, { type LatLngTuple } from 'leaflet';
+import coastlines from 'virtual:coastlines';
 
-const JAPAN = '392';
-const ANTARCTICA = '010';
+const STYLE = {
+  fillColor: '#212121',
+  fillOpacity: 1,
+  color: '#3A3A3A',
+  weight: 1,
+  interactive: false,
+};
 
-/** The same meridian, in the copy of the world that is nearest to `reference`. */
-export function longitudeNear(lng: number, reference: number): number {
-  return lng + 360 * Math.round((reference - lng) / 360);
+/** The world is there three times over, so that the Pacific can be crossed. */
+const SHIFTS = [-360, 0, 360];
+/** How much is drawn beyond each edge, as a share of the map's size. */
+const MARGIN = 0.5;
+
+/** Adds each coast when it first comes near the view: Leaflet projects all it has at every zoom. */
+export function drawLand(map: L.Map): void {
+  const renderer = L.svg({ padding: MARGIN });
+  const waiting = SHIFTS.flatMap(shift => coastlines.map(coast => ({ coast, shift })));
+  map.on('moveend', () => {
+    const near = map.getBounds().pad(MARGIN);
+    const arrived = remove(waiting, ({ coast, shift }) => {
+      const [west, south, east, north] = coast.box;
+      return near.intersects(L.latLngBounds([south, west + shift], [north, east + shift]));
+    });
+    for (const { coast, shift } of arrived) {
+      const points: LatLngTuple[] = JSON.parse(coast.points);
+      const outline = points.map(([lat, lng]) => L.latLng(lat, lng + shift));
+      L.polygon(outline, { ...STYLE, renderer }).addTo(map);
+    }
+  });
 }
-
-function outlinesOf(atlas: string, wanted: (country: unknown) => boolean): Position[][] {
-  const topology: Topology<{ countries: GeometryCollection }> = JSON.parse(atlas);
-  return feature(topology, topology.objects.countries)
-    .features.filter(country => wanted(country.id))
-    .map(country => country.geometry as Polygon | MultiPolygon)
-    .flatMap(shape => (shape.type === 'Polygon' ? [shape.coordinates] : shape.coordinates))
-    .map(([outline]) => outline);
-}
-
-const outlines = [
-  ...outlinesOf(detailedAtlas, country => country === JAPAN),
-  ...outlinesOf(coarseAtlas, country => country !== JAPAN && country !== ANTARCTICA),
-];
-
-/** Japan in detail and the rest coarsely, three times over so that the Pacific can be crossed. */
-export const LAND = [-360, 0, 360].flatMap(shift =>
-  outlines.map(outline =>
-    outline.map(([lng, lat]): LatLngTuple => [lat, longitudeNear(lng, outline[0][0] + shift)]),
-  ),
-);

@@ -8,28 +8,38 @@
   outline: none;
 }
 
+/*
+ * The lowered drawer hangs out of the screen. A browser, unlike a phone, scrolls hidden overflow to
+ * follow the focus, which would slide a pin from under a press.
+ */
+div:has(> .map) {
+  overflow: clip;
+}
+
 .map-pin,
 .map-cluster {
   position: absolute;
   display: grid;
   place-items: center;
+  width: 44px;
+  height: 44px;
   padding: 0;
-  cursor: pointer;
-}
-
-.map-pin {
   border: 0;
   background: none;
-  translate: -50% -100%;
+  cursor: pointer;
+  translate: -50% -50%;
 }
 
-.map-cluster {
-  width: 36px;
-  height: 36px;
+/* This pin alone marks its park with its tip. */
+.map-pin[data-status='visited'] {
+  translate: -50% -41px;
+}
+
+.map-cluster span {
+  width: 32px;
   border: 2px solid #fff;
   border-radius: 50%;
   background: #000;
   color: #fff;
-  font: 12px Geist-Bold;
-  translate: -50% -50%;
+  font: 12px/32px Geist-Bold;
 }
