@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { mapCommands } from '../../../../../test/doubles/native/views';
 import type { MapCanvasProps, MapMarker } from '../../map';
 import MapCanvas from './MapCanvas';
@@ -18,12 +19,12 @@ const canvas = (props: Partial<MapCanvasProps>) => (
   />
 );
 
-async function emit(event: string, [west, east] = [JAPAN.west, JAPAN.east]) {
+async function emit(event: string, [west, east] = [JAPAN.west, JAPAN.east], isGesture = false) {
   mapCommands.getMapBoundaries.mockResolvedValue({
     southWest: { latitude: 30, longitude: west },
     northEast: { latitude: 46, longitude: east },
   });
-  await act(async () => fireEvent(screen.getByTestId('map'), event));
+  await act(async () => fireEvent(screen.getByTestId('map'), event, {}, { isGesture }));
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -65,6 +66,31 @@ test('moves to each new focus once, waiting until the map is ready', async () =>
   expect(mapCommands.animateToRegion).toHaveBeenCalledTimes(2);
 });
 
+test('a map that returns to the screen goes to its focus, unless the user has moved it', async () => {
+  render(canvas({}));
+  await emit('mapReady');
+  screen.rerender(canvas({ focus: PACIFIC }));
+  await emit('regionChangeComplete');
+  await emit('mapReady');
+  expect(mapCommands.animateToRegion).toHaveBeenCalledTimes(2);
+
+  await emit('regionChangeComplete', undefined, true);
+  await emit('mapReady');
+  expect(mapCommands.animateToRegion).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  [true, '12 parks'],
+  [false, undefined],
+])('with a screen reader on: %s, a marker has the title %s', async (isOn, title) => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(isOn);
+  render(
+    canvas({ markers: [{ ...PLACE, id: 'c', label: '12 parks', kind: 'cluster', count: 12 }] }),
+  );
+  await emit('mapReady');
+  expect(screen.getByTestId('marker').props.title).toBe(title);
+});
+
 test.each([
   ['visited', false, 'visited'],
   ['visited', true, 'visited-lost'],
@@ -85,7 +111,7 @@ test.each([
     };
     const onMarkerPress = jest.fn();
     render(canvas({ markers: [pin], onMarkerPress }));
-    const marker = screen.getByLabelText('Park');
+    const marker = screen.getByTestId('marker');
     fireEvent.press(marker);
 
     expect(marker.props.image.testUri).toContain(`/${image}.png`);
@@ -96,7 +122,7 @@ test.each([
 test('a cluster stops redrawing once laid out, and is drawn afresh for a new count', () => {
   const cluster = (count: number) =>
     canvas({ markers: [{ ...PLACE, id: 'cluster', label: 'Parks', kind: 'cluster', count }] });
-  const redraws = () => screen.getByLabelText('Parks').props.tracksViewChanges;
+  const redraws = () => screen.getByTestId('marker').props.tracksViewChanges;
 
   render(cluster(12));
   fireEvent(screen.getByText('12'), 'layout');

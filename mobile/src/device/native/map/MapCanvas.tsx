@@ -1,12 +1,13 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView from 'react-native-maps';
+import MapView, { type Details } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MapCanvasProps } from '../../map';
 import ClusterMarker from './ClusterMarker';
 import { darkStyle } from './darkStyle';
 import PinMarker from './PinMarker';
 import { toBounds, toRegion } from './region';
+import { useScreenReader } from './useScreenReader';
 
 const MOVE_MS = 600;
 
@@ -19,20 +20,22 @@ export default function MapCanvas({
 }: MapCanvasProps): ReactElement {
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => toRegion(focus));
-  const [ready, setReady] = useState(false);
-  const focused = useRef(focus);
+  // Android's map is ready anew each time that it returns to the screen, with its old camera.
+  const [timesReady, setTimesReady] = useState(0);
+  /** A focus that needs no move: the first, or one that the user has since moved away from. */
+  const spent = useRef(focus);
   const reducedMotion = useReducedMotion();
+  const isSpoken = useScreenReader();
 
   useEffect(() => {
     // A map that isn't ready drops camera moves.
-    if (ready && focus !== focused.current) {
-      focused.current = focus;
+    if (timesReady > 0 && focus !== spent.current) {
       map.current?.animateToRegion(toRegion(focus), reducedMotion ? 0 : MOVE_MS);
     }
-  }, [ready, focus, reducedMotion]);
+  }, [timesReady, focus, reducedMotion]);
 
   // A region's centre and spans only approximate the box in view, so the map is asked for it.
-  function handleMove(): void {
+  function reportBox(): void {
     map.current?.getMapBoundaries().then(
       box => onMove(toBounds(box)),
       // The map left the screen before it answered, and reports again when it is back.
@@ -41,8 +44,15 @@ export default function MapCanvas({
   }
 
   function handleReady(): void {
-    setReady(true);
-    handleMove();
+    setTimesReady(times => times + 1);
+    reportBox();
+  }
+
+  function handleMove(_: unknown, { isGesture }: Details): void {
+    if (isGesture) {
+      spent.current = focus;
+    }
+    reportBox();
   }
 
   return (
@@ -64,7 +74,8 @@ export default function MapCanvas({
       {markers.map(marker => {
         const common = {
           coordinate: { latitude: marker.lat, longitude: marker.lng },
-          accessibilityLabel: marker.label,
+          // Both maps ignore `accessibilityLabel` and speak the title, which a press also pops up.
+          title: isSpoken ? marker.label : undefined,
           onPress: () => onMarkerPress(marker),
         };
         // A marker is drawn once, so its key holds all that it shows.
