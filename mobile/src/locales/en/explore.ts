@@ -2,6 +2,7 @@ export const explore = {
   search: {
     label: 'Search parks and attractions',
     placeholder: 'Parks and attractions',
+    leave: 'Leave search',
     area: 'Area',
     areaTitle: 'Prefecture or country',
     anywhere: 'Anywhere',

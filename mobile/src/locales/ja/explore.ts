@@ -5,6 +5,7 @@ export const explore: Translation<typeof english> = {
   search: {
     label: 'パークとアトラクションを検索',
     placeholder: 'パーク・アトラクション',
+    leave: '検索をやめる',
     area: 'エリア',
     areaTitle: '都道府県・国',
     anywhere: 'すべて',

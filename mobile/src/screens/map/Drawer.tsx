@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withSpring,
@@ -22,6 +23,7 @@ interface DrawerProps {
   /** Shows at every stop, and drags the drawer. */
   header: ReactNode;
   onHeaderHeight: (height: number) => void;
+  /** Mounted only while some of it shows, so that a pan doesn't pay for it. */
   children: ReactNode;
 }
 
@@ -44,6 +46,11 @@ export default function Drawer({
   useEffect(() => drop.set(withSpring(resting, SETTLE)), [drop, resting]);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.value }] }));
   const fade = useAnimatedStyle(() => ({ opacity: clamp((low - drop.value) / FADE, 0, 1) }));
+  const [isLifted, setLifted] = useState(false);
+  useAnimatedReaction(
+    () => drop.value < low - 1,
+    (now, before) => now !== before && scheduleOnRN(setLifted, now),
+  );
 
   function handleRelease(at: number, velocity: number): void {
     const next = restingStop(drops, at, velocity);
@@ -79,8 +86,8 @@ export default function Drawer({
             {header}
           </View>
         </GestureDetector>
-        <Animated.View style={[styles.fill, stop === 'low' && styles.untouchable, fade]}>
-          {children}
+        <Animated.View style={[styles.fill, fade]}>
+          {(stop !== 'low' || isLifted) && children}
         </Animated.View>
       </Surface>
     </Animated.View>
@@ -105,5 +112,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: surfaces.light.border,
   },
-  untouchable: { pointerEvents: 'none' },
 });

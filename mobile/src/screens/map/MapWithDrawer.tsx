@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import {
   useCallback,
   useEffect,
@@ -15,6 +14,7 @@ import Surface from '../../components/Surface';
 import type { Bounds, MapCanvasProps } from '../../device/map';
 import { useStores } from '../../hooks/useStores';
 import SearchPill, { PILL_CLEARANCE } from '../search/SearchPill';
+import { useBackWhile } from '../search/useBackWhile';
 import Drawer from './Drawer';
 import type { Stop } from './drawerStops';
 import MapParkList from './MapParkList';
@@ -31,7 +31,7 @@ const HEADER_HEIGHT = 106;
 
 export default function MapWithDrawer({ Canvas }: MapWithDrawerProps): ReactElement {
   const { t } = useTranslation();
-  const { device, mapView } = useStores();
+  const { mapView } = useStores();
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
   const { clearance } = useTabBarLayout();
@@ -59,15 +59,7 @@ export default function MapWithDrawer({ Canvas }: MapWithDrawerProps): ReactElem
   );
 
   const isRaised = stop !== 'low';
-  useFocusEffect(
-    useCallback(() => {
-      const handleBack = (): boolean => {
-        lower();
-        return true;
-      };
-      return isRaised ? device.backButton.subscribe(handleBack) : undefined;
-    }, [device, isRaised, lower]),
-  );
+  useBackWhile(isRaised, lower);
 
   return (
     <Surface tone="dark" style={[styles.screen, { paddingTop: insets.top }]}>

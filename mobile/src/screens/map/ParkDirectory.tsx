@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Screen from '../../components/layout/Screen';
@@ -6,6 +6,7 @@ import { useTabBarLayout } from '../../components/layout/useTabBarLayout';
 import Surface from '../../components/Surface';
 import { radius, space } from '../../theme/tokens';
 import SearchPill from '../search/SearchPill';
+import { useBackWhile } from '../search/useBackWhile';
 import MapParkList from './MapParkList';
 import MapSummary from './MapSummary';
 import { useListing } from './useListing';
@@ -16,6 +17,8 @@ export default function ParkDirectory(): ReactElement {
   const { clearance } = useTabBarLayout();
   const [typed, setTyped] = useState('');
   const { title, ...list } = useListing(typed, null);
+  const leave = useCallback(() => setTyped(''), []);
+  useBackWhile(typed !== '', leave);
   return (
     <Screen>
       <SearchPill label={t('parkPicker.search')} value={typed} onChangeText={setTyped} />

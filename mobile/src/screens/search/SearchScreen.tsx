@@ -1,11 +1,13 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import Screen from '../../components/layout/Screen';
 import { hasFilters, NO_FILTERS } from '../../domain/explore/filters';
-import FilterBar from './FilterBar';
+import FilterChips from './FilterChips';
 import SearchPill from './SearchPill';
 import SearchResults from './SearchResults';
 import Suggestions from './Suggestions';
+import { useBackWhile } from './useBackWhile';
 import { usePreparedSearch } from './usePreparedSearch';
 
 export default function SearchScreen(): ReactElement {
@@ -16,6 +18,14 @@ export default function SearchScreen(): ReactElement {
   const query = useDeferredValue(typed.trim());
   usePreparedSearch();
 
+  const leave = useCallback(() => {
+    Keyboard.dismiss();
+    setTyped('');
+    setFilters(NO_FILTERS);
+  }, []);
+  const isSearching = query !== '' || hasFilters(filters);
+  useBackWhile(isSearching, leave);
+
   return (
     <Screen>
       <SearchPill
@@ -24,8 +34,8 @@ export default function SearchScreen(): ReactElement {
         value={typed}
         onChangeText={setTyped}
       />
-      <FilterBar filters={filters} onChange={setFilters} />
-      {query || hasFilters(filters) ? (
+      <FilterChips filters={filters} onChange={setFilters} />
+      {isSearching ? (
         <SearchResults query={query} filters={filters} onFilter={setFilters} />
       ) : (
         <Suggestions onFilter={setFilters} />

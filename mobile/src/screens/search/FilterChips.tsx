@@ -15,12 +15,12 @@ import { space } from '../../theme/tokens';
 import { useParkTexts } from '../park/useParkTexts';
 import FilterSheet from './FilterSheet';
 
-interface FilterBarProps {
+interface FilterChipsProps {
   filters: Filters;
   onChange: (filters: Filters) => void;
 }
 
-function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
+function FilterChips({ filters, onChange }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   const texts = useParkTexts();
   const places = usePlaces();
@@ -125,7 +125,7 @@ function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
   );
 }
 
-export default memo(FilterBar);
+export default memo(FilterChips);
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
