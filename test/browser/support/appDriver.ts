@@ -175,7 +175,10 @@ export class AppDriver {
       }),
     );
     return violations.flatMap(({ id, nodes }) =>
-      nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+      nodes
+        // WCAG exempts a map's pins, whose places are given.
+        .filter(node => !(id === 'target-size' && /class="map-(pin|cluster)/.test(node.html)))
+        .map(node => `${id}: ${node.html}\n${node.failureSummary}`),
     );
   }
 
