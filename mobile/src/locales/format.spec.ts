@@ -17,7 +17,7 @@ it('writes dates, durations and places as each language does', () => {
 
 it('shows a dash for an unknown figure, never 0', () => {
   expect(en.figures({ speedKmh: 130, heightM: null, lengthM: 2045 })).toBe(
-    '130 km/h · – m · 2,045 m',
+    '130\u00a0km/h · –\u00a0m · 2,045\u00a0m',
   );
 });
 

@@ -53,7 +53,7 @@ export const formatFor = memoize((language: Language): Format => {
   const number = (value: number): string => numberFormatFor(language).format(value);
   const line: Format['line'] = (...parts) => compact(parts).join(t('common.separator'));
   const measure = (value: number | null, unit: string): string =>
-    `${value === null ? UNKNOWN : number(value)} ${unit}`;
+    `${value === null ? UNKNOWN : number(value)}\u00a0${unit}`;
 
   return {
     line,

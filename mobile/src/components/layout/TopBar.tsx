@@ -8,20 +8,27 @@ import Text from '../Text';
 
 interface TopBarProps {
   title?: string;
+  /** For a title that the page also shows whole. */
+  titleLines?: number;
   /** Shares the title's place. */
   overTitle?: ReactNode;
   /** Icon buttons at the far end. */
   children?: ReactNode;
 }
 
-export default function TopBar({ title, overTitle, children }: TopBarProps): ReactElement {
+export default function TopBar({
+  title,
+  titleLines,
+  overTitle,
+  children,
+}: TopBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={useGoBack()} />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" numberOfLines={titleLines}>
             {title}
           </Text>
         ) : null}
