@@ -1,10 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { reportError } from '../components/feedback/reportError';
 import type { Places } from '../domain/places/places';
 import type { Ledger } from '../domain/progress/ledger';
 import type { Visit } from '../domain/visits/visit';
+import type { LogState } from '../store/log/logStore';
 import { useStores } from './useStores';
 
 export function usePlaces(): Places {
@@ -32,21 +33,37 @@ export function useVisit(id: string): Visit | undefined {
 }
 
 /**
- * Every visit, newest first, or null until all are read. It stands still while the screen is out of
- * sight or doesn't want it, so that a save elsewhere never pays for this screen's sums.
+ * Something from the log that stands still while the screen is out of sight, so that a save elsewhere
+ * never pays for this screen's sums. Neither leaving nor an unchanged return renders anything.
  */
+export function useLogInSight<T>(select: (state: LogState) => T): T {
+  const { log } = useStores();
+  const navigation = useNavigation();
+  const seen = useRef<{ value: T }>(null);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [log.subscribe(notify), navigation.addListener('focus', notify)];
+      return () => stops.forEach(stop => stop());
+    },
+    [log, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    if (!seen.current || navigation.isFocused()) {
+      seen.current = { value: select(log.getState()) };
+    }
+    return seen.current.value;
+  });
+}
+
+/** Every visit, newest first, or null until all are read. It stands still out of sight. */
 export function useHistory(isWanted = true): readonly Visit[] | null {
   const { log } = useStores();
-  const isLive = useIsFocused() && isWanted;
-  const lastSeen = useRef<readonly Visit[] | null>(null);
-  const history = useStore(log, state =>
-    isLive && state.isComplete ? log.history() : lastSeen.current,
+  useFocusEffect(
+    useCallback(() => {
+      if (isWanted) {
+        log.loadAll().catch(reportError);
+      }
+    }, [log, isWanted]),
   );
-  useEffect(() => {
-    lastSeen.current = history;
-    if (isLive && !history) {
-      log.loadAll().catch(reportError);
-    }
-  }, [log, history, isLive]);
-  return history;
+  return useLogInSight(state => (isWanted && state.isComplete ? log.history() : null));
 }
