@@ -98,9 +98,15 @@ export function removePhoto(visit: Visit, photoId: string): Visit {
   };
 }
 
-/** A photo that is taken off a meal, or whose meal is deleted, stays among the day's photos. */
+/**
+ * A meal's photo has the meal's time. One that is taken off a meal, or whose meal is deleted, stays
+ * among the day's photos.
+ */
 export function saveMeal(visit: Visit, id: string, input: MealInput, now: number): Visit {
   const { time, photo, ...fields } = input;
   const meal = { ...fields, photoId: photo?.id ?? null, ...place(visit, 'meals', id, time, now) };
-  return putRecord(addPhotos(visit, photo ? [photo] : [], meal.at), 'meals', meal);
+  const photos = addPhotos(visit, photo ? [photo] : [], meal.at).photos.map(each =>
+    each.id === meal.photoId ? { ...each, takenAt: meal.at } : each,
+  );
+  return putRecord({ ...visit, photos }, 'meals', meal);
 }
