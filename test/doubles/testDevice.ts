@@ -116,6 +116,7 @@ export function createTestDevice<T extends Partial<Device> = object>(
       capture: async (_view, { width, height }) => temporaryFile(`PNG ${width}x${height}`),
     },
     openSettings: async () => void (device.settingsOpened += 1),
+    isScreenReaderOn: async () => false,
     DateTimePicker: () => null,
     Pager: ({ page, children }) => children[page],
     MapCanvas: null,

@@ -1,4 +1,4 @@
-import { chunk, range } from 'es-toolkit';
+import { chunk, noop, range } from 'es-toolkit';
 import type { KeyValueStorage } from '../device/keyValueStorage';
 import { seal, unseal, type Stored } from './envelope';
 import { createSerial } from './serial';
@@ -43,9 +43,6 @@ export class Records {
   /** All or nothing, so keep it within `BATCH_KEYS`. A null value deletes its record. */
   write(records: Record<string, unknown>): Promise<void> {
     return this.inOrder(async () => {
-      if (this.isClosed) {
-        throw new StorageError('write', 'The records are closed');
-      }
       const entries: Record<string, string> = {};
       const unused: string[] = [];
       const counts = new Map<string, number>();
@@ -53,27 +50,34 @@ export class Records {
         const { head, parts } = seal(data);
         entries[key] = head;
         partKeys(key, parts.length).forEach((partKey, index) => (entries[partKey] = parts[index]));
-        unused.push(...partKeys(key, this.partCounts.get(key) ?? 0).slice(parts.length));
+        for (const partKey of partKeys(key, this.partCounts.get(key) ?? 0).slice(parts.length)) {
+          entries[partKey] = '';
+          unused.push(partKey);
+        }
         if (data === null) {
           unused.push(key);
         }
         counts.set(key, parts.length);
       }
-      await attempt('write', () => this.storage.setMany(entries));
+      await this.set(entries);
       counts.forEach((count, key) => this.partCounts.set(key, count));
       if (unused.length > 0) {
         // Removing can't share the transaction above, after which these keys mean nothing anyway.
-        await this.storage.removeMany(unused).catch(() => undefined);
+        await this.storage.removeMany(unused).catch(noop);
       }
     });
   }
 
-  /** Copies a record's text as it is, readable or not. */
+  /** Keeps a copy of a record's text, readable or not, before it is replaced. */
+  setAside(key: string): Promise<void> {
+    return this.inOrder(() => this.copy(key, `unreadable/${key}/${Date.now()}`));
+  }
+
   async copy(from: string, to: string): Promise<void> {
     const keys = [from, ...partKeys(from, this.partCounts.get(from) ?? 0)];
     const texts = await this.readTexts(keys);
     const copies = keys.map((key, index) => [to + key.slice(from.length), texts[index] ?? '']);
-    await attempt('write', () => this.storage.setMany(Object.fromEntries(copies)));
+    await this.set(Object.fromEntries(copies));
   }
 
   /** Refuses every later write, so that work still under way can't put back what is erased. */
@@ -96,6 +100,13 @@ export class Records {
   async keys(prefix: string): Promise<string[]> {
     const keys = await attempt('read', () => this.storage.getAllKeys());
     return keys.filter(key => key.startsWith(prefix) && !key.includes(PART_MARK));
+  }
+
+  private async set(entries: Record<string, string>): Promise<void> {
+    if (this.isClosed) {
+      throw new StorageError('write', 'The records are closed');
+    }
+    await attempt('write', () => this.storage.setMany(entries));
   }
 
   private async readTexts(keys: readonly string[]): Promise<(string | null)[]> {

@@ -1,32 +1,13 @@
-import { chunk, union } from 'es-toolkit';
+import { chunk, union, zipObject } from 'es-toolkit';
 import { z } from 'zod';
-import {
-  EMPTY_LEDGER,
-  entriesByYear,
-  newestFirst,
-  type Ledger,
-  type ParkTally,
-  type VisitEntry,
-} from '../domain/progress/ledger';
+import type { ParkTally, VisitEntry } from '../domain/progress/ledger';
+import { EMPTY_SUMMARY, type Summary } from '../domain/progress/summary';
 import { BATCH_KEYS, type Records } from './records';
-
-/**
- * What a launch reads in place of the log. It is derived, and can always be rebuilt.
- *
- * The active visit is left out of the ledger, so that a day's saves write that visit alone. The
- * ledger is split by year and by park, so that editing an old visit writes little else.
- */
-export interface Summary {
-  closed: Ledger;
-  activeId: string | null;
-}
-
-export const EMPTY_SUMMARY: Summary = { closed: EMPTY_LEDGER, activeId: null };
 
 const PREFIX = 'summary/';
 const HEAD = `${PREFIX}head`;
-const yearKey = (year: string): string => `${PREFIX}year/${year}`;
-const parkKey = (parkId: string): string => `${PREFIX}park/${parkId}`;
+const YEAR = `${PREFIX}year/`;
+const PARK = `${PREFIX}park/`;
 
 /** Written in place of a summary that can't be kept, so that the next launch rebuilds it. */
 export const NO_SUMMARY = { [HEAD]: null };
@@ -37,16 +18,14 @@ const headSchema = z.object({
   parkIds: z.array(z.string()),
 });
 
-function headOf({ closed, activeId }: Summary): z.infer<typeof headSchema> {
-  return {
-    activeId,
-    years: Object.keys(entriesByYear(closed.entries)),
-    parkIds: Object.keys(closed.parks),
-  };
+function headOf({ activeId, years, parks }: Summary): z.infer<typeof headSchema> {
+  return { activeId, years: Object.keys(years), parkIds: Object.keys(parks) };
 }
 
 function isYear(data: unknown): data is VisitEntry[] {
-  return Array.isArray(data) && data.every(entry => typeof entry?.date === 'string');
+  return (
+    Array.isArray(data) && data.length > 0 && data.every(entry => typeof entry?.date === 'string')
+  );
 }
 
 function isTally(data: unknown): data is ParkTally {
@@ -60,43 +39,35 @@ export async function readSummary(records: Records): Promise<Summary | null> {
   if (!head) {
     return null;
   }
-  const results = await records.read([...head.years.map(yearKey), ...head.parkIds.map(parkKey)]);
-  const parts = results.map(result => (result.state === 'ok' ? result.data : null));
-  const years = parts.slice(0, head.years.length).reverse();
+  const keys = [...head.years.map(year => YEAR + year), ...head.parkIds.map(id => PARK + id)];
+  const parts = (await records.read(keys)).map(part => (part.state === 'ok' ? part.data : null));
+  const years = parts.slice(0, head.years.length);
   const tallies = parts.slice(head.years.length);
   if (!years.every(isYear) || !tallies.every(isTally)) {
     return null;
   }
-  const parks = Object.fromEntries(head.parkIds.map((parkId, index) => [parkId, tallies[index]]));
-  return { activeId: head.activeId, closed: { entries: years.flat().sort(newestFirst), parks } };
+  return {
+    activeId: head.activeId,
+    years: zipObject(head.years, years),
+    parks: zipObject(head.parkIds, tallies),
+  };
 }
 
 /** The records to write, beside the visits that changed, to go from one summary to the next. */
 export function summaryWrites(before: Summary, after: Summary): Record<string, unknown> {
   const writes: Record<string, unknown> = {};
-  if (before.closed === after.closed && before.activeId === after.activeId) {
+  if (before === after) {
     return writes;
   }
-  const [oldYears, years] = [
-    entriesByYear(before.closed.entries),
-    entriesByYear(after.closed.entries),
-  ];
-  for (const year of union(Object.keys(oldYears), Object.keys(years))) {
-    if (
-      oldYears[year]?.length !== years[year]?.length ||
-      years[year].some((entry, index) => entry !== oldYears[year][index])
-    ) {
-      writes[yearKey(year)] = years[year] ?? null;
+  for (const [prefix, part] of [[YEAR, 'years'] as const, [PARK, 'parks'] as const]) {
+    for (const name of union(Object.keys(before[part]), Object.keys(after[part]))) {
+      if (before[part][name] !== after[part][name]) {
+        writes[prefix + name] = after[part][name] ?? null;
+      }
     }
   }
-  const [oldHead, head] = [headOf(before), headOf(after)];
-  for (const parkId of union(oldHead.parkIds, head.parkIds)) {
-    if (before.closed.parks[parkId] !== after.closed.parks[parkId]) {
-      writes[parkKey(parkId)] = after.closed.parks[parkId] ?? null;
-    }
-  }
-  if (JSON.stringify(oldHead) !== JSON.stringify(head)) {
-    writes[HEAD] = head;
+  if (JSON.stringify(headOf(before)) !== JSON.stringify(headOf(after))) {
+    writes[HEAD] = headOf(after);
   }
   return writes;
 }

@@ -38,6 +38,14 @@ function looksWhole(data: unknown, id: string): data is Visit {
   );
 }
 
+/** A record is called unreadable only if it fails again while the storage is known to work. */
+async function readAlone(records: Records, key: string): Promise<Stored[]> {
+  return records.read([key]).catch(async () => {
+    await records.read([PREFIX]);
+    return records.read([key]).catch(() => [{ state: 'unreadable' }]);
+  });
+}
+
 /** One value that the phone can't read fails its whole batch, so the rest are then read singly. */
 async function readAroundFailures(records: Records, keys: string[]): Promise<Stored[]> {
   try {
@@ -45,13 +53,7 @@ async function readAroundFailures(records: Records, keys: string[]): Promise<Sto
   } catch {
     const results: Stored[] = [];
     for (const key of keys) {
-      try {
-        results.push(...(await records.read([key])));
-      } catch {
-        // This throws when it is the storage that fails, and not the record.
-        await records.read([PREFIX]);
-        results.push({ state: 'unreadable' });
-      }
+      results.push(...(await readAlone(records, key)));
     }
     return results;
   }

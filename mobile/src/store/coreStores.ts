@@ -1,9 +1,11 @@
+import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { Config } from '../config';
 import type { Device } from '../device/device';
 import type { Unsubscribe } from '../device/system';
 import { creditsSchema, type Credits } from '../domain/progress/credits';
 import { SECOND } from '../domain/time';
+import { PhotoTrash } from '../storage/photoTrash';
 import { Records } from '../storage/records';
 import { createCatalogStore, type CatalogStore } from './catalogStore';
 import { createLogStore, type LogStore } from './log/logStore';
@@ -51,8 +53,9 @@ export function createCore(device: Device, config: Config): Feature<CoreStores> 
   const settings = createSettingsStore(persistence);
   const catalog = createCatalogStore(persistence, device.locale);
   const credits = createRecordStore(persistence, 'credits', creditsSchema, {});
-  const log = createLogStore(persistence, device.documents);
-  const photoFiles = createPhotoFiles(device);
+  const trash = new PhotoTrash(persistence.records, device.documents);
+  const log = createLogStore(persistence, trash);
+  const photoFiles = createPhotoFiles(device, trash);
   const mealDraft = createMealDraftStore(persistence, log, photoFiles);
 
   return {
@@ -71,15 +74,18 @@ export function createCore(device: Device, config: Config): Feature<CoreStores> 
     },
 
     async open() {
-      await Promise.all(
-        [settings, catalog.own, credits, mealDraft, log].map(store => store.open()),
-      );
+      await Promise.all([settings, catalog.own, credits, mealDraft].map(store => store.open()));
+      const drafted = mealDraft.getState().kept?.draft.photo;
+      if (drafted) {
+        trash.spare(drafted.id);
+      }
+      await log.open();
     },
 
     start() {
       // Neither failure needs a message: whatever needs the result tries again, and reports it.
-      const closeOverdue = (): void => void log.closeOverdue().catch(() => undefined);
-      const readAhead = setTimeout(() => log.loadAll().catch(() => undefined), READ_AHEAD_DELAY);
+      const closeOverdue = (): void => void log.closeOverdue().catch(noop);
+      const readAhead = setTimeout(() => log.loadAll().catch(noop), READ_AHEAD_DELAY);
       const timer = setInterval(closeOverdue, CLOSING_CHECK);
       const unsubscribe = device.lifecycle.subscribe(closeOverdue);
       return () => {

@@ -4,7 +4,7 @@ import type { PhotoSource } from '../device/images';
 import { Refusal } from '../domain/refusal';
 import type { PhotoFile } from '../domain/visits/inputs';
 import { photoPath, THUMBNAIL_EDGE, thumbnailPath } from '../domain/visits/photoPaths';
-import { removePhotoFiles } from '../storage/photoTrash';
+import type { PhotoTrash } from '../storage/photoTrash';
 import { StorageError } from '../storage/storageError';
 
 /** A 12-megapixel photo keeps every pixel. */
@@ -25,10 +25,10 @@ export interface PhotoFiles {
   thumbnailUriOf(photo: PhotoFile): string;
 }
 
-export function createPhotoFiles({ documents, photoPicker, imageResizer }: Device): PhotoFiles {
-  const forget = (id: string): Promise<void> =>
-    removePhotoFiles(documents, id).catch(() => undefined);
-
+export function createPhotoFiles(
+  { documents, photoPicker, imageResizer }: Device,
+  trash: PhotoTrash,
+): PhotoFiles {
   async function keep(uri: string): Promise<PhotoFile> {
     const unreadable = (): never => {
       throw new Refusal('photos.unreadable');
@@ -36,11 +36,12 @@ export function createPhotoFiles({ documents, photoPicker, imageResizer }: Devic
     const image = await imageResizer.shrink(uri, PHOTO_EDGE).catch(unreadable);
     const thumbnail = await imageResizer.shrink(image.uri, THUMBNAIL_EDGE).catch(unreadable);
     const id = uuid();
+    await trash.notePicked(id);
     try {
       await documents.copyIn(image.uri, photoPath(id));
       await documents.copyIn(thumbnail.uri, thumbnailPath(id));
     } catch (cause) {
-      await forget(id);
+      await trash.removePicked(id);
       throw new StorageError('write', cause);
     }
     return { id, localUri: photoPath(id), width: image.width, height: image.height };
@@ -66,7 +67,7 @@ export function createPhotoFiles({ documents, photoPicker, imageResizer }: Devic
     },
 
     async discard(files) {
-      await Promise.all(files.map(({ id }) => forget(id)));
+      await Promise.all(files.map(({ id }) => trash.removePicked(id)));
     },
 
     uriOf: photo => documents.uriOf(photo.localUri),

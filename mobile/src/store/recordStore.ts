@@ -53,7 +53,7 @@ export function createRecordStore<T extends object>(
       throw new Refusal('storage.newer');
     }
     if (fault) {
-      await records.copy(key, `unreadable/${key}/${Date.now()}`);
+      await records.setAside(key);
     }
     await records.write({ [key]: next });
     if (fault) {

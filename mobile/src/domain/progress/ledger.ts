@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { memoByIdentity } from '../memo';
 import { compareText } from '../text';
 import type { Visit, VisitChange } from '../visits/visit';
@@ -49,7 +50,10 @@ function count(tally: ParkTally, visit: Visit, sign: 1 | -1): void {
   tally.rides += sign * rides;
 }
 
-function nextParks(parks: Ledger['parks'], changes: readonly VisitChange[]): Ledger['parks'] {
+export function parksAfter(
+  parks: Ledger['parks'],
+  changes: readonly VisitChange[],
+): Ledger['parks'] {
   const touched = new Map<string, ParkTally>();
   const copyOf = (parkId: string): ParkTally => {
     let tally = touched.get(parkId);
@@ -79,17 +83,26 @@ function nextParks(parks: Ledger['parks'], changes: readonly VisitChange[]): Led
   return next;
 }
 
-/** How many entries pass a test that holds only up to some point. */
-function countWhile(entries: Ledger['entries'], test: (entry: VisitEntry) => boolean): number {
-  let [low, high] = [0, entries.length];
+function entryOf({ id, parkId, date, entryAt }: Visit): VisitEntry {
+  return { id, parkId, date, entryAt };
+}
+
+/** Where the entry is, or would be. */
+function placeOf(entries: Ledger['entries'], entry: VisitEntry, from: number): number {
+  let low = from;
+  let high = entries.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    [low, high] = test(entries[middle]) ? [middle + 1, high] : [low, middle];
+    if (newestFirst(entries[middle], entry) < 0) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
   return low;
 }
 
-function nextEntries(
+export function entriesAfter(
   entries: Ledger['entries'],
   changes: readonly VisitChange[],
 ): Ledger['entries'] {
@@ -102,35 +115,30 @@ function nextEntries(
   if (moves.length === 0) {
     return entries;
   }
-  const next = entries.slice();
-  const placeOf = (visit: Visit): number =>
-    countWhile(next, entry => newestFirst(entry, visit) < 0);
-  for (const { before, after } of moves) {
-    const visit = (before ?? after) as Visit;
-    const at = placeOf(visit);
-    if (next[at]?.id === visit.id) {
-      next.splice(at, 1);
-    }
-    if (after) {
-      const { id, parkId, date, entryAt } = after;
-      next.splice(placeOf(after), 0, { id, parkId, date, entryAt });
-    }
+  const leaving = new Set(moves.map(({ before }) => before));
+  const pieces: VisitEntry[][] = [];
+  let from = 0;
+  for (const visit of compact([...leaving, ...moves.map(({ after }) => after)]).sort(newestFirst)) {
+    const at = placeOf(entries, visit, from);
+    pieces.push(entries.slice(from, at), leaving.has(visit) ? [] : [entryOf(visit)]);
+    from = entries[at]?.id === visit.id && leaving.has(visit) ? at + 1 : at;
   }
-  return next;
+  return EMPTY_LEDGER.entries.concat(...pieces, entries.slice(from));
 }
 
 export function applyChanges(ledger: Ledger, changes: readonly VisitChange[]): Ledger {
   if (changes.length === 0) {
     return ledger;
   }
-  return { entries: nextEntries(ledger.entries, changes), parks: nextParks(ledger.parks, changes) };
+  return {
+    entries: entriesAfter(ledger.entries, changes),
+    parks: parksAfter(ledger.parks, changes),
+  };
 }
 
 export function ledgerOf(visits: readonly Visit[]): Ledger {
-  return applyChanges(
-    EMPTY_LEDGER,
-    [...visits].sort(newestFirst).map(after => ({ before: null, after })),
-  );
+  const arrivals = visits.map(after => ({ before: null, after }));
+  return { entries: visits.map(entryOf).sort(newestFirst), parks: parksAfter({}, arrivals) };
 }
 
 /** The oldest year first. */

@@ -108,3 +108,7 @@ export interface VisitChange {
   before: Visit | null;
   after: Visit | null;
 }
+
+export function idOf({ before, after }: VisitChange): string {
+  return (after ?? before)?.id ?? '';
+}

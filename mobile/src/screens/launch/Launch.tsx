@@ -51,6 +51,8 @@ export default function Launch({
     return () => {
       isCurrent = false;
       stops.forEach(stop => stop());
+      // Android can end the screens and start them again in one process. Only one set may write.
+      app.stores.records.close();
       setOutcome(null);
     };
   }, [run]);

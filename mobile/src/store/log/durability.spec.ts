@@ -99,6 +99,42 @@ describe('reading', () => {
     expect(device.storage.values).toEqual(stored);
   });
 
+  it.each([1, 2])('reports no record for %i failed reads in a row', async times => {
+    const visits = days(9);
+    const app = await launch((await withLog(visits)).device);
+    app.device.storage.failReads({ after: 1, times });
+    await app.log.loadAll();
+    expect(app.faults.getState()).toEqual({});
+    expect(app.log.history()).toHaveLength(9);
+  });
+
+  it('takes back the report of a record that opens after all', async () => {
+    const visits = days(2);
+    const { device } = await withLog(visits);
+    const stored = new Map(device.storage.values);
+    device.storage.values.set(`visit/${visits[0].id}`, '{');
+    const app = await launch(device);
+    expect(Object.keys(app.faults.getState())).toHaveLength(1);
+    stored.forEach((value, key) => device.storage.values.set(key, value));
+    await app.log.loadAll();
+    expect(app.faults.getState()).toEqual({});
+  });
+
+  it('closes an active visit that was unreadable when the next one began', async () => {
+    const { device, visits } = await launch();
+    const key = `visit/${await visits.checkIn(FUJI_Q)}`;
+    const text = device.storage.values.get(key);
+    device.storage.values.set(key, '{');
+    setClock('2027-01-07T10:00+09:00');
+    await (await launch(device)).visits.checkIn(DISNEYSEA);
+    device.storage.values.set(key, text);
+    await readBack(device);
+    expect((await launch(device)).log.history()).toMatchObject([
+      { parkId: DISNEYSEA, status: 'active' },
+      { parkId: FUJI_Q, status: 'closed' },
+    ]);
+  });
+
   it.each([
     ['cut short', text => text.slice(0, 40), 'unreadable'],
     ['of the wrong shape', text => text.replace('"rides":[', '"rides":[null,'), 'unreadable'],
@@ -155,6 +191,37 @@ describe('reading', () => {
   });
 });
 
+describe('a picture that was picked but not saved', () => {
+  async function picked() {
+    const app = await launch();
+    const visitId = await app.visits.checkIn(FUJI_Q);
+    app.device.nextPick(['pixels']);
+    const { files } = await app.photoFiles.pick('camera', 1);
+    const filesLeft = async () => (await app.device.documents.list('photos')).length;
+    return { app, visitId, files, filesLeft };
+  }
+
+  it('stays while its form may be open, and goes after a kill', async () => {
+    const { app, filesLeft } = await picked();
+    await app.log.loadAll();
+    expect(await filesLeft()).toBe(2);
+    await readBack(app.device);
+    expect(await filesLeft()).toBe(0);
+  });
+
+  it('stays with a meal that outlives a kill, and once that is saved', async () => {
+    const { app, visitId, files, filesLeft } = await picked();
+    const draft = { item: 'うどん', priceYen: '', photo: files[0], time: null };
+    await app.mealDraft.keep({ visitId, mealId: uuid(), draft });
+    app.device.storage.values.delete('summary/head');
+    const next = await readBack(app.device);
+    await next.timeline.saveMeal(visitId, uuid(), { ...draft, priceYen: null });
+    await next.mealDraft.close(visitId, files);
+    await readBack(app.device);
+    expect(await filesLeft()).toBe(2);
+  });
+});
+
 describe('size', () => {
   it('launches a long log from a handful of visits, and saves a ride by writing one', async () => {
     const long = await withLog(days(1200));
@@ -185,6 +252,7 @@ describe('size', () => {
     }
     const app = await readBack(device);
     expect(app.log.history()).toEqual([visit]);
+    device.storage.failWrites({ after: 1 });
     await app.visits.remove(visit.id);
     expect([...device.storage.values.values()].join()).not.toContain('🎢');
   });

@@ -1,12 +1,12 @@
-import { chunk } from 'es-toolkit';
+import { chunk, noop, union } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import type { Folder } from '../../device/files';
 import { memoByIdentity } from '../../domain/memo';
 import type { Ledger } from '../../domain/progress/ledger';
 import { Refusal } from '../../domain/refusal';
 import { toInstant } from '../../domain/time';
 import { closeWithoutExit, isDayOver } from '../../domain/visits/lifecycle';
 import type { Photo, Visit, VisitChange } from '../../domain/visits/visit';
+import type { PhotoTrash } from '../../storage/photoTrash';
 import { createSerial } from '../../storage/serial';
 import { storedVisitIds } from '../../storage/visitRecords';
 import type { Persistence, ReadonlyStore } from '../recordStore';
@@ -59,8 +59,8 @@ export interface LogStore extends ReadonlyStore<LogState> {
   beforeDeletingPhotos(listener: PhotosListener): void;
 }
 
-export function createLogStore(persistence: Persistence, documents: Folder): LogStore {
-  const log = new VisitLog(persistence, documents);
+export function createLogStore(persistence: Persistence, trash: PhotoTrash): LogStore {
+  const log = new VisitLog(persistence, trash);
   const { setState, ...store } = createStore<LogState>(() => ({
     ledger: log.ledger,
     active: null,
@@ -73,23 +73,22 @@ export function createLogStore(persistence: Persistence, documents: Folder): Log
     ledger.entries.flatMap(({ id }) => log.loaded.get(id) ?? []),
   );
   let loadingAll: Promise<void> | null = null;
-
-  function step<T>(task: () => Promise<T>): Promise<T> {
-    return inOrder(async () => {
-      const loadedBefore = log.loaded.size;
-      try {
-        return await task();
-      } finally {
-        if (log.ledger !== store.getState().ledger || log.loaded.size !== loadedBefore) {
-          publish();
-        }
-      }
-    });
-  }
+  let publishedCount = 0;
 
   function publish(): void {
-    setState({ ledger: log.ledger, active: log.active });
+    const { ledger, active, isComplete, loaded } = log;
+    const shown = store.getState();
+    if (
+      ledger !== shown.ledger ||
+      isComplete !== shown.isComplete ||
+      loaded.size !== publishedCount
+    ) {
+      publishedCount = loaded.size;
+      setState({ ledger, active, isComplete });
+    }
   }
+
+  const step = <T>(task: () => Promise<T>): Promise<T> => inOrder(() => task().finally(publish));
 
   async function write(changes: VisitChange[]): Promise<void> {
     if (changes.length === 0) {
@@ -101,6 +100,9 @@ export function createLogStore(persistence: Persistence, documents: Folder): Log
     }
     await log.write(changes);
     publish();
+    if (dropped.length > 0) {
+      await trash.removeDropped(dropped.map(({ id }) => id));
+    }
   }
 
   async function closeOverdue(): Promise<void> {
@@ -112,12 +114,14 @@ export function createLogStore(persistence: Persistence, documents: Folder): Log
 
   const load: LogStore['load'] = ids => step(() => log.load(ids));
 
+  /** The screens hear of it once, at the end, rather than do their sums again for each batch. */
   async function readEverything(): Promise<void> {
-    for (const ids of chunk(await storedVisitIds(persistence.records), VISITS_PER_BATCH)) {
-      await load(ids);
+    const stored = await storedVisitIds(persistence.records);
+    const newestFirst = log.ledger.entries.map(({ id }) => id);
+    for (const ids of chunk(union(newestFirst, stored), VISITS_PER_BATCH)) {
+      await inOrder(() => log.load(ids));
     }
     await step(() => log.settle());
-    setState({ isComplete: true });
   }
 
   function loadAll(): Promise<void> {
@@ -153,13 +157,11 @@ export function createLogStore(persistence: Persistence, documents: Folder): Log
     beforeDeletingPhotos: listener => photoListeners.push(listener),
 
     async open() {
-      if (await step(() => log.openFromSummary())) {
-        await load(log.ledger.entries.slice(0, RECENT_VISITS + 1).map(({ id }) => id));
-      } else {
+      if (!(await step(() => log.openFromSummary(RECENT_VISITS)))) {
         await loadAll();
       }
       // On a full phone the log still opens, and the next edit reports the fault.
-      await step(closeOverdue).catch(() => undefined);
+      await step(closeOverdue).catch(noop);
     },
 
     editVisit: (id, change) =>

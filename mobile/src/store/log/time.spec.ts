@@ -193,6 +193,14 @@ describe('entry and exit', () => {
     expect(wallTimeOf(summer.rides[0].at, timeZone)).toBe('2026-07-01T09:00');
   });
 
+  it('sorts New Year’s Eve in California after New Year’s morning in Japan', async () => {
+    const app = await launch();
+    const eve = aVisit('2025-12-31T20:00-08:00', { timeZone: 'America/Los_Angeles' });
+    await seed(app, [eve, aVisit('2026-01-01T09:00+09:00')]);
+    const { entries } = (await launch(app.device)).log.getState().ledger;
+    expect(entries.map(entry => entry.date)).toEqual(['2025-12-31', '2026-01-01']);
+  });
+
   it('sorts history by entry time, not by when a visit was made', async () => {
     const app = await launch();
     await seed(

@@ -1,52 +1,40 @@
-import { differenceBy, isEqual, partition } from 'es-toolkit';
-import type { Folder } from '../../device/files';
-import { applyChanges, ledgerOf, newestFirst, type Ledger } from '../../domain/progress/ledger';
-import { Refusal } from '../../domain/refusal';
-import { closeWithoutExit } from '../../domain/visits/lifecycle';
-import { visitSchema, type Photo, type Visit, type VisitChange } from '../../domain/visits/visit';
-import { emptyTrash, trashKeys, trashWrites } from '../../storage/photoTrash';
+import { differenceBy, omit } from 'es-toolkit';
+import { applyChanges, EMPTY_LEDGER, newestFirst, type Ledger } from '../../domain/progress/ledger';
 import {
   EMPTY_SUMMARY,
+  isSameSummary,
+  ledgerFrom,
+  summaryAfter,
+  summaryOf,
+  type Summary,
+} from '../../domain/progress/summary';
+import { Refusal } from '../../domain/refusal';
+import { closeWithoutExit } from '../../domain/visits/lifecycle';
+import {
+  idOf,
+  visitSchema,
+  type Photo,
+  type Visit,
+  type VisitChange,
+} from '../../domain/visits/visit';
+import type { PhotoTrash } from '../../storage/photoTrash';
+import {
   NO_SUMMARY,
   readSummary,
   replaceSummary,
   summaryWrites,
-  type Summary,
 } from '../../storage/summaryRecords';
 import { readVisits, visitKey } from '../../storage/visitRecords';
 import type { Persistence } from '../recordStore';
 
-function idOf({ before, after }: VisitChange): string {
-  return (after ?? before)?.id ?? '';
+function photosOnlyIn(visit: Visit | null, other: Visit | null): Photo[] {
+  return visit && visit.photos.length > 0 && visit.photos !== other?.photos
+    ? differenceBy(visit.photos, other?.photos ?? [], photo => photo.id)
+    : [];
 }
 
 export function photosDroppedBy(changes: readonly VisitChange[]): Photo[] {
-  return changes.flatMap(({ before, after }) =>
-    differenceBy(before?.photos ?? [], after?.photos ?? [], photo => photo.id),
-  );
-}
-
-function summaryAfter(summary: Summary, changes: readonly VisitChange[]): Summary {
-  const closed = (visit: Visit | null): Visit | null => (visit?.status === 'closed' ? visit : null);
-  const activeIds = changes.filter(({ after }) => after?.status === 'active').map(idOf);
-  if (summary.activeId && !changes.some(change => idOf(change) === summary.activeId)) {
-    activeIds.push(summary.activeId);
-  }
-  if (activeIds.length > 1) {
-    throw new Refusal('rules.alreadyActive');
-  }
-  const closedChanges = changes
-    .map(({ before, after }) => ({ before: closed(before), after: closed(after) }))
-    .filter(({ before, after }) => before ?? after);
-  return { closed: applyChanges(summary.closed, closedChanges), activeId: activeIds[0] ?? null };
-}
-
-function isSameSummary(a: Summary, b: Summary): boolean {
-  return (
-    a.activeId === b.activeId &&
-    JSON.stringify(a.closed.entries) === JSON.stringify(b.closed.entries) &&
-    isEqual(a.closed.parks, b.closed.parks)
-  );
+  return changes.flatMap(({ before, after }) => photosOnlyIn(before, after));
 }
 
 /**
@@ -56,49 +44,59 @@ function isSameSummary(a: Summary, b: Summary): boolean {
 export class VisitLog {
   /** The visits that have been read so far. */
   readonly loaded = new Map<string, Visit>();
-  ledger: Ledger = EMPTY_SUMMARY.closed;
+  ledger: Ledger = EMPTY_LEDGER;
+  /** Whether every visit has been read, and the ledger is known to be theirs. */
+  isComplete = false;
   private summary = EMPTY_SUMMARY;
   private isSummaryStored = false;
 
   constructor(
     private readonly persistence: Persistence,
-    private readonly documents: Folder,
+    private readonly trash: PhotoTrash,
   ) {}
 
   get active(): Visit | null {
     return this.loaded.get(this.summary.activeId ?? '') ?? null;
   }
 
-  /** False when the summary can't be used, and the log has to be read whole. */
-  async openFromSummary(): Promise<boolean> {
+  /**
+   * Reads the summary, the active visit and that many of the newest others. False when the summary
+   * can't be used, and the log has to be read whole.
+   */
+  async openFromSummary(recentCount: number): Promise<boolean> {
     const summary = await readSummary(this.persistence.records);
     if (!summary) {
       return false;
     }
-    await this.load(summary.activeId ? [summary.activeId] : []);
+    const { activeId } = summary;
+    const recent = ledgerFrom(summary, null).entries.slice(0, recentCount);
+    await this.load(recent.map(({ id }) => id).concat(activeId ?? []));
     this.adopt(summary);
     this.isSummaryStored = true;
-    return summary.activeId === null || this.active?.status === 'active';
+    return activeId === null || this.active?.status === 'active';
   }
 
+  /** A visit that is still unreadable once the log is complete stays out until the next launch. */
   async load(ids: readonly string[]): Promise<void> {
     const { records, faults } = this.persistence;
-    const read = await readVisits(
-      records,
-      ids.filter(id => !this.loaded.has(id)),
-    );
+    const unread = this.isComplete ? [] : ids.filter(id => !this.loaded.has(id));
+    const read = await readVisits(records, unread);
     read.visits.forEach(visit => this.loaded.set(visit.id, visit));
-    if (Object.keys(read.faults).length > 0) {
-      faults.setState(read.faults);
+    const earlier = unread.map(visitKey).filter(key => key in faults.getState());
+    if (earlier.length + Object.keys(read.faults).length > 0) {
+      faults.setState(known => ({ ...omit(known, earlier), ...read.faults }), true);
     }
   }
 
   async write(changes: readonly VisitChange[]): Promise<void> {
     const { records, faults } = this.persistence;
     const summary = summaryAfter(this.summary, changes);
-    const trash = trashWrites(photosDroppedBy(changes).map(photo => photo.id));
+    const [added, dropped] = [
+      changes.flatMap(({ before, after }) => photosOnlyIn(after, before)),
+      photosDroppedBy(changes),
+    ].map(photos => photos.map(({ id }) => id));
     const writes: Record<string, unknown> = {
-      ...trash,
+      ...this.trash.writesFor(added, dropped),
       ...(this.isSummaryStored ? summaryWrites(this.summary, summary) : NO_SUMMARY),
     };
     for (const change of changes) {
@@ -119,21 +117,21 @@ export class VisitLog {
     }
     this.summary = summary;
     this.ledger = applyChanges(this.ledger, changes);
-    // What fails here stays in the trash, for `settle` to try again.
-    await emptyTrash(records, this.documents, Object.keys(trash)).catch(() => undefined);
   }
 
   /** With every visit loaded: checks the summary against them, and finishes what a kill left. */
   async settle(): Promise<void> {
     const { records } = this.persistence;
-    const [actives, closed] = partition(
-      [...this.loaded.values()],
-      visit => visit.status === 'active',
-    );
-    // A second one exists only if the first was unreadable for a time.
-    const strays = actives.sort(newestFirst).slice(1).map(closeWithoutExit);
+    // A second active visit exists only if the first was unreadable for a time.
+    const strays = [...this.loaded.values()]
+      .filter(visit => visit.status === 'active')
+      .sort(newestFirst)
+      .slice(1)
+      .map(closeWithoutExit);
     strays.forEach(visit => this.loaded.set(visit.id, visit));
-    const summary = { closed: ledgerOf([...closed, ...strays]), activeId: actives[0]?.id ?? null };
+    const visits = [...this.loaded.values()];
+    const summary = summaryOf(visits);
+    this.isComplete = true;
     try {
       if (!this.isSummaryStored || !isSameSummary(summary, this.summary)) {
         this.adopt(summary);
@@ -144,23 +142,16 @@ export class VisitLog {
         await replaceSummary(records, summary);
         this.isSummaryStored = true;
       }
-      await emptyTrash(records, this.documents, await trashKeys(records), id =>
-        this.holdsPhoto(id),
+      await this.trash.sweep(id =>
+        visits.some(({ photos }) => photos.some(each => each.id === id)),
       );
     } catch {
       // The log must open on a full phone too. Nothing here is lost by waiting for the next launch.
     }
   }
 
-  private holdsPhoto(photoId: string): boolean {
-    return [...this.loaded.values()].some(visit => visit.photos.some(({ id }) => id === photoId));
-  }
-
   private adopt(summary: Summary): void {
     this.summary = summary;
-    this.ledger = applyChanges(
-      summary.closed,
-      this.active ? [{ before: null, after: this.active }] : [],
-    );
+    this.ledger = ledgerFrom(summary, this.active);
   }
 }
