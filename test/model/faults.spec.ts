@@ -1,129 +1,70 @@
 import fc from 'fast-check';
-import { ledgerOf } from '../../mobile/src/domain/progress/ledger';
-import { Refusal } from '../../mobile/src/domain/refusal';
-import { HOUR } from '../../mobile/src/domain/time';
-import { createMemoryBackend } from '../doubles/memoryBackend';
-import { PhoneStorage } from '../doubles/phoneStorage';
-import { proBilling } from '../doubles/testBilling';
-import { createTestDevice } from '../doubles/testDevice';
-import { launch } from '../support/app';
-import { ACTIONS, checkIn } from './user';
+import { DEEDS, World } from './world';
+
+jest.mock('../../mobile/assets/catalog.json', () => jest.requireActual('./catalog').CATALOG);
 
 const RUNS = Number(process.env.MODEL_RUNS ?? 100);
-const ZONES = ['Asia/Tokyo', 'America/Los_Angeles', 'Pacific/Kiritimati'];
+const SEED = Number(process.env.MODEL_SEED ?? 1);
 
-const settle = () => jest.advanceTimersByTimeAsync(0);
-
-/** One phone, the app that runs on it, and all that the app has ever acknowledged. */
-class World {
-  known = new Map();
-  zone = ZONES[0];
-
-  async boot(kept = {}) {
-    const device = createTestDevice({
-      ...kept,
-      locale: { languages: () => ['en'], timeZone: () => this.zone },
-    });
-    this.backend ??= createMemoryBackend(device.disk);
-    this.app = await launch(device, { backend: this.backend, billing: proBilling() });
-    this.stop = this.app.start();
-    await settle();
-  }
-
-  /** The old process keeps a storage of its own, so nothing that it still does can land. */
-  async kill() {
-    const { storage, documents, keychain } = this.app.device;
-    const copy = new PhoneStorage(storage.values);
-    storage.failWrites();
-    this.stop();
-    await this.boot({ storage: copy, documents, keychain });
-  }
-
-  async act(name, pick) {
-    const { app, known } = this;
-    const id = [...known.keys()].reverse()[pick % 4 === 0 ? (pick >> 2) % known.size : 0];
-    try {
-      await app.log.load(id ? [id] : []);
-      await ((id && ACTIONS[name]) || checkIn)({ app, known, id, pick });
-    } catch (error) {
-      // A refusal has a message for the user. Anything else is a bug.
-      expect(error).toBeInstanceOf(Refusal);
-    }
-  }
-
-  async verify() {
-    const { log, faults, device } = this.app;
-    const shownBeforeLoading = log.getState().ledger;
-    await log.loadAll();
-    const visits = log.history();
-    const held = visits.map(({ id, rides, meals, notes, photos }) => [
-      id,
-      new Set([...rides, ...meals, ...notes, ...photos].map(record => record.id)),
-    ]);
-    expect(new Map(held)).toEqual(this.known);
-    expect(visits.filter(visit => visit.status === 'active').length).toBeLessThanOrEqual(1);
-    expect(shownBeforeLoading).toEqual(ledgerOf(visits));
-    expect(faults.getState()).toEqual({});
-    for (const photo of visits.flatMap(visit => visit.photos)) {
-      expect(await device.documents.readText(photo.localUri)).toBe('pixels');
-    }
-  }
-}
-
-const MISHAPS = {
-  kill: world => world.kill(),
-  verify: world => world.verify(),
-  failWrite: (world, pick) =>
-    world.app.device.storage.failWrites({ after: pick % 3, times: 1 + (pick % 2) }),
-  async killMidWrite(world, pick) {
-    world.app.device.storage.failWrites({ after: pick % 3 });
-    await world.act(Object.keys(ACTIONS)[pick % 13], pick);
-    await world.kill();
-  },
-  clockJump: (_, pick) => jest.setSystemTime(Date.now() + ((pick % 60) - 20) * HOUR),
-  zoneJump: (world, pick) => (world.zone = ZONES[pick % ZONES.length]),
-  wait: (_, pick) => jest.advanceTimersByTimeAsync(pick * 100),
-  connection: (world, pick) => world.app.device.setOnline(pick % 2 === 0),
-  foreground: (world, pick) => world.app.device.setForeground(pick % 2 === 0),
+/** How often a deed is chosen, where that is not 4. */
+const WEIGHTS = {
+  ...{ checkIn: 12, ride: 12, undo: 12, share: 10, photo: 6, deleteRecord: 6, signal: 6 },
+  ...{ deleteVisit: 2, undoCheckIn: 2, plan: 2, newPhone: 2, erase: 1, fillWithNotes: 1 },
 };
 
-const step = fc.tuple(
-  fc.constantFrom(
-    'checkIn',
-    'checkIn',
-    'ride',
-    'photo',
-    ...Object.keys({ ...ACTIONS, ...MISHAPS }),
-  ),
-  fc.noBias(fc.nat(999)),
+const name = fc.oneof(
+  ...Object.keys(DEEDS).map(each => ({ arbitrary: fc.constant(each), weight: WEIGHTS[each] ?? 4 })),
 );
+const mishap = fc.record({
+  kind: fc.constantFrom('kill', 'writes', 'reads'),
+  after: fc.oneof(fc.nat(1), fc.nat(6), fc.nat(60)),
+  times: fc.constantFrom(1, 2, Infinity),
+});
+const step = fc.record({
+  names: fc.oneof(fc.tuple(name), fc.array(name, { minLength: 1, maxLength: 3 })),
+  mishap: fc.option(mishap, { freq: 2 }),
+  seed: fc.nat(999_999),
+});
+const steps = fc.noBias(fc.array(step, { maxLength: 60, size: 'max' }));
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  delete crypto.randomUUID;
+});
 
 it(
   'loses nothing that it acknowledged, and never has two active visits, whatever happens',
   async () => {
-    const property = fc.asyncProperty(
-      fc.array(step, { maxLength: 60, size: 'max' }),
-      async steps => {
-        jest.useFakeTimers({ now: Date.parse('2026-12-30T09:00+09:00') });
-        const world = new World();
-        await world.boot();
-        await world.app.session.requestCode('register', 'user@example.com');
-        await world.app.session.signIn('user@example.com', world.backend.inbox[0].code);
-        await world.app.photoSharing.setOptIn(true);
-
-        for (const [name, pick] of steps) {
-          await (MISHAPS[name] ? MISHAPS[name](world, pick) : world.act(name, pick));
-          await settle();
+    const fates = {};
+    function tally(deed, fate) {
+      fates[deed] ??= { acknowledged: 0, refused: 0, killed: 0 };
+      fates[deed][fate] += 1;
+    }
+    async function live(life) {
+      jest.useFakeTimers({ now: Date.parse('2026-12-30T09:00+09:00') });
+      const world = new World(tally);
+      crypto.randomUUID = () => world.dice.uuid();
+      try {
+        await world.passTime(world.launch());
+        for (const each of life) {
+          await world.step(each);
         }
-        await world.verify();
-        await world.kill();
-        await world.verify();
-        world.stop();
-      },
-    );
-    await fc.assert(property, { numRuns: RUNS, seed: Number(process.env.MODEL_SEED ?? 1) });
+        await world.finish();
+      } finally {
+        world.close();
+      }
+    }
+    await fc.assert(fc.asyncProperty(steps, live), {
+      numRuns: RUNS,
+      seed: SEED,
+      includeErrorInReport: true,
+    });
+
+    // An app that refused everything would lose nothing too.
+    expect(Object.keys(DEEDS).filter(deed => !fates[deed]?.acknowledged)).toEqual([]);
+    if (process.env.MODEL_RUNS) {
+      console.table(fates);
+    }
   },
-  RUNS * 2000,
+  RUNS * 3000,
 );
