@@ -34,6 +34,11 @@ const ERAS: Record<string, number> = { 令: 2018, r: 2018, 平: 1988, h: 1988, �
 const SERIAL = /^([2-5]\d{4})(?:[.,](\d+))?$/;
 /** A year or a serial number in a column that is formatted as amounts. */
 const THOUSANDS = /^(\d\d?)[,. ](\d{3})$/;
+/** Words that say no day, or that the date beside them is only a bound. */
+const LONG_AGO =
+  /^(childhood|as a (kid|child)|(years|long) ago|(before|pre)\b.*|(子供|子ども|こども|小さい|幼少|[小中]学生|高校生|学生)(の?[頃時]|期|時代)?|昔|.*(以前|より前|[上中下初]旬))$/;
+/** How spreadsheets show a month: `Jun-19`. A day of one is `19-Jun`. */
+const SHORT_MONTH = /^([a-z]{3})(?:-| ?['’])\d\d$/;
 /** A two-digit year from here up is in the 1900s, since no visit is older than 1950. */
 const CENTURY_TURN = 50;
 
@@ -100,11 +105,13 @@ function readNumbers(text: string, numbers: string[]): DateCell {
 
 /** Reads a date without a time, as people and spreadsheets write it in English and Japanese. */
 export function readDate(cell: string, epoch = EPOCHS[1900]): DateCell {
-  if (saysNothing(cell)) {
+  if (saysNothing(cell) || LONG_AGO.test(plain(cell))) {
     return 'undated';
   }
   const text = plain(cell)
     .replace(THOUSANDS, '$1$2')
+    .replace(SHORT_MONTH, '$1 2000')
+    .replace(/^00?[./-]00?(?=[./-]\d{4}$)|(?<=^\d{4}[./-]\d\d?)[./-]00?$/, '')
     .replace(WEEKDAY, ' ')
     .replace(ERA, (_, era: string, year: string) => `${ERAS[era[0]] + (Number(year) || 1)}`)
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')

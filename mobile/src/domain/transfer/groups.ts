@@ -1,16 +1,39 @@
 import type { Row } from '@hanken/sheets';
+import { sumBy } from 'es-toolkit';
+import { isAboutOneRide, keyOfHeading } from './headings';
+import { columnOf, isOurFile, SAMPLE, type Layout } from './layout';
 import type { Resolution } from './nameResolver';
 import type { FillDown } from './rideList';
 
-const DITTOS = ['〃', '同上', '"', '↑', 'ditto'];
+/**
+ * Whether a list repeats a column's value on the next row of a day more often than it leaves it
+ * blank. A blank then means that the value is unknown.
+ */
+export function writesOut(layout: Layout, role: 'date' | 'park'): boolean {
+  const [at, dateAt] = [columnOf(layout, role), columnOf(layout, 'date')];
+  const rows = layout.body.slice(0, SAMPLE.rows).map(({ cells }) => cells);
+  const lead = sumBy(rows.slice(1), (cells, index) => {
+    const above = rows[index];
+    const isSameDay = !cells[dateAt] || cells[dateAt] === above[dateAt];
+    return above[at] && isSameDay ? Number(cells[at] === above[at]) - Number(!cells[at]) : 0;
+  });
+  return lead > 0;
+}
 
-/** The row with each ditto mark replaced by the cell above it. */
-export function withoutDittos(row: Row, above: Row | undefined): Row {
-  if (!above || !DITTOS.some(mark => row.cells.includes(mark))) {
-    return row;
-  }
-  const cells = row.cells.map((cell, at) => (DITTOS.includes(cell) && above.cells[at]) || cell);
-  return { ...row, cells };
+/** A diary's rows share their day. Those of a ranking or a list of credits stand alone. */
+export function usualFillDown(layout: Layout): FillDown {
+  const { columns, body } = layout;
+  const [dateAt, parkAt] = [columnOf(layout, 'date'), columnOf(layout, 'park')];
+  const isRanking = columns.some(({ heading }) =>
+    /^(rank(ing)?|順位|ランク|ランキング)$/.test(keyOfHeading(heading)),
+  );
+  const listsCredits =
+    isAboutOneRide(columns[dateAt]?.heading ?? '') ||
+    (columnOf(layout, 'attraction') < dateAt &&
+      body.slice(0, SAMPLE.rows).every(({ cells }) => cells[parkAt]));
+  return isRanking || listsCredits || isOurFile(layout) || writesOut(layout, 'date')
+    ? 'never'
+    : 'samePark';
 }
 
 /** What a row itself says. */
@@ -35,10 +58,13 @@ export class Groups {
   private isDateAlone = false;
   private parkOfDate: unknown = null;
 
-  constructor(private readonly fillDown: FillDown) {}
+  constructor(
+    private readonly fillDown: FillDown,
+    private readonly fillsPark: boolean,
+  ) {}
 
   enter(row: Row, { date, park, hasRide }: Written): void {
-    if (park) {
+    if (park || (hasRide && !this.fillsPark)) {
       this.park = park;
       this.parkRow = row;
     }

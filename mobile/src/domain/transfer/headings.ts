@@ -30,14 +30,14 @@ type Headings = Partial<Record<Role, string>>;
 const CLEAR: Headings = {
   date:
     '(ride|visit|trip)?date(ridden|visited|of(first)?(ride|visit)|(and)?time)?|(ridden|visited)on|' +
-    '(date)?(first|last)(ridden|ride)(date|on)?|when|timestamp|' +
+    '(date)?(first|last)(ridden|ride)(date|on)?|when|' +
     '日付|日にち|日時|年月日|初?(乗車|訪問|来園|入園|利用|体験|搭乗|乗った|行った|インパ)(年月)?日[時付]?',
   park: '(theme|amusement)?park(name)?|(テーマ)?パーク名?|遊園地名?|園名',
   attraction:
-    '(attraction|ride|(roller)?coaster)(name)?|(アトラクション|(ジェット|ローラー)?コースター|ライド|乗り?物|のりもの)名?',
+    '((attraction|ride|(roller)?coaster)(name)?|(アトラクション|(ジェット|ローラー)?コースター|ライド|乗り?物|のりもの)名?)1?|乗った(もの|アトラクション)',
   count:
-    '(ride)?count|times(ridden)?|(numberof|noof)(rides|times)|laps?|qty|quantity|(乗車|体験|搭乗|利用|乗った)?回数|乗車数',
-  wait: '(wait(ed|ing)?|queue(d|ing)?|line|standby)(time)?(in)?(m|mins?|minutes|h|hrs?|hours|secs?|seconds)?|待ち?(時間)?分?',
+    '(ride)?count|times(ridden|rode)?|(number|no)?of(rides|times|laps)|laps?|qty|quantity|(乗車|体験|搭乗|利用|乗った)?回数|乗車数',
+  wait: '(minutes|time)waited|(actual)?(wait(ed|ing)?|queue(d|ing)?|line|standby)(time)?(in)?(m|mins?|minutes|h|hrs?|hours|secs?|seconds)?|(実際?の?)?待ち?(時間)?分?|(並んだ|待った)時間分?',
   time: '(ride|boarding)?time(ofday)?|(乗車)?(時刻|時間)',
   seat: 'seat(position|row)?|座席(位置)?|席|乗車位置',
   note: 'notes?|comments?|memo|remarks?|メモ|備考|感想|コメント',
@@ -54,6 +54,8 @@ const CLEAR: Headings = {
 
 /** These count only where no other column has the role. */
 const VAGUE: Headings = {
+  date: 'timestamp|タイムスタンプ',
+  wait: 'postedwait(time)?|表示待ち時間',
   attraction: 'name|credits?|coasters|attractions|名前|名称|機種名?',
   park: 'parks|location|place|venue|where|場所|施設名?|行き?先',
   count: 'rides|total(rides)?|合計|回',
@@ -80,6 +82,16 @@ export function isAboutOtherDates(heading: string): boolean {
   return /open|clos|buil|since|operat|creat|updat|modif|開|閉|終了|設置|製造|導入|更新|作成|オープン/.test(
     plain(heading),
   );
+}
+
+/** Ticks under such a heading say what was ridden, and not what is open or a favourite. */
+export function isAboutRiding(heading: string): boolean {
+  return /credit|status|rode|complete|check|[✓✔☑]|乗|制覇|体験|経験|状[況態]/.test(plain(heading));
+}
+
+/** A count under such a heading is not one day's. */
+export function isAboutAllTime(heading: string): boolean {
+  return /lifetime|all.?time|running|cumulative|通算|累計/.test(plain(heading));
 }
 
 export function isAboutOneRide(heading: string): boolean {

@@ -16,6 +16,9 @@ interface Mention {
   parkId: string | null;
 }
 
+/** Its genre is unknown unless its row gave one. */
+type NewAttraction = Omit<OwnEntries['attractions'][number], 'genre'> & { genre?: Genre };
+
 export interface Resolution {
   outcome: string | Problem;
   question?: NameQuestion;
@@ -33,7 +36,7 @@ const UNANSWERED = {
 export class NameResolver {
   readonly questions = new Map<string, NameQuestion>();
   readonly newParks = new Map<string, OwnEntries['parks'][number]>();
-  readonly newAttractions = new Map<string, OwnEntries['attractions'][number]>();
+  readonly newAttractions = new Map<string, NewAttraction>();
   private readonly resolutions = new Map<string, Resolution>();
   private readonly known: Record<Mention['kind'], Set<string>>;
 
@@ -59,7 +62,7 @@ export class NameResolver {
     });
   }
 
-  attraction(name: string, id: string, parkId: string | null, genre: Genre): Resolution {
+  attraction(name: string, id: string, parkId: string | null, genre?: Genre): Resolution {
     return this.resolve({ kind: 'attraction', name, id, parkId }, (newId, at) => {
       const entry = { id: newId, name: name || id, genre, parkId: at };
       this.newAttractions.set(newId, this.newAttractions.get(newId) ?? entry);

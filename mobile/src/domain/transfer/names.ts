@@ -1,9 +1,11 @@
-import { compact, memoize, uniq } from 'es-toolkit';
+import { compact, memoize, once, uniq } from 'es-toolkit';
 import { memoByIdentity } from '../memo';
 import type { Attraction, Park, Places } from '../places/places';
 import { foldText } from '../search/fold';
 import { createMatcher, type Match, type Matcher, type Named } from '../search/matcher';
-import { plain } from './cells';
+import { LIMITS } from '../visits/visit';
+import { plain, readCount, readTime } from './cells';
+import { bareName } from './mentions';
 
 export interface Finding<T> {
   /** What the name surely means. Null when the user must be asked. */
@@ -19,6 +21,11 @@ export interface Finder {
   park(name: string): Finding<Park>;
   /** With no park, it looks in all of them. */
   attraction(name: string, parkId: string | null): Finding<Attraction>;
+  /** Whether a cell spells the name of one or more. */
+  isPark(cell: string): boolean;
+  isAttraction(cell: string): boolean;
+  /** Whether what looks like a list, a count or a remark in it is part of an attraction's name. */
+  isWholeName(cell: string): boolean;
   /** The ids to offer for a search. The park's own attractions come before those of other parks. */
   choices(kind: 'park' | 'attraction', query: string, parkId: string | null): string[];
 }
@@ -46,7 +53,7 @@ export function isNamed(entry: Named, name: string): boolean {
 }
 
 function numberingOf(name: string): string {
-  return /(\d+|\b[ivx]+|\b[a-z])$/.exec(plain(name))?.[0] ?? '';
+  return String(plain(name).match(/\d+|(\b[ivx]+|\b[a-z])$/g));
 }
 
 /** The search also forgives half a name, and `Coaster 2` for `Coaster 1`. An import must not. */
@@ -58,6 +65,12 @@ function isSlipFor(name: string, entry: Named): boolean {
   );
   const alike = createMatcher([{ name: '', nameJa: null, reading: null, aliases }]);
   return length >= SHORTEST_GUESS && alike.search(name).length > 0;
+}
+
+function isWord(cell: string): boolean {
+  return (
+    cell.length <= LIMITS.note && readCount(cell) === undefined && readTime(cell) === undefined
+  );
 }
 
 function only<T>(items: T[]): T | null {
@@ -111,7 +124,18 @@ export const finderOf = memoByIdentity((places: Places): Finder => {
       findAttraction(text => search(matcher, lineUp, text), name, parkId !== null),
     );
   });
+  const isOrnate = (name: string): boolean => bareName(name) !== name;
+  const ornateKeys = once(
+    () => new Set(places.attractions.flatMap(namesOf).filter(isOrnate).map(keyOf)),
+  );
   const finder: Finder = {
+    isPark: cell => isWord(cell) && finder.park(cell).candidates.some(park => isNamed(park, cell)),
+    isAttraction: cell =>
+      isWord(cell) &&
+      uniq([cell, splitSuffix(bareName(cell))[0]]).some(name =>
+        finder.attraction(name, null).candidates.some(ride => isNamed(ride, name)),
+      ),
+    isWholeName: cell => isOrnate(cell) && ornateKeys().has(keyOf(cell)),
     attraction: (name, parkId) => attractionsIn(parkId)(name),
     // A loose match could credit a whole trip to another continent, so a park's must be exact.
     park: memoize((name: string) => {

@@ -7,11 +7,13 @@ export async function eachInSteps<T>(
   items: readonly T[],
   perStep: number,
   pace: Pace,
-  work: (item: T) => void,
+  work: (item: T, index: number) => void,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += perStep) {
-    await pace(start / items.length);
-    items.slice(start, start + perStep).forEach(item => work(item));
+  for (let index = 0; index < items.length; index++) {
+    if (index % perStep === 0) {
+      await pace(index / items.length);
+    }
+    work(items[index], index);
   }
 }
 

@@ -82,8 +82,8 @@ export async function planImport(
   const credits = new Map<string, ListedRide>();
   const importedRows = new Set<number>();
   const usedIds = new Set<string>();
-  function take({ row, parkId, attractionId }: ListedRide): void {
-    importedRows.add(row);
+  function take({ line, parkId, attractionId }: ListedRide): void {
+    importedRows.add(line);
     usedIds.add(parkId).add(attractionId);
   }
 

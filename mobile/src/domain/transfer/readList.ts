@@ -1,59 +1,51 @@
 import type { Genre } from '@hanken/contract';
 import { unguard, type Pace, type Row } from '@hanken/sheets';
 import { compact, memoize } from 'es-toolkit';
+import type { Places } from '../places/places';
 import { isTimeZone } from '../time';
 import { readDateColumn } from './dateColumn';
 import { splitStamp } from './dates';
-import { Groups, withoutDittos } from './groups';
-import { keyOfHeading, ROLES, type Role } from './headings';
+import { Groups, usualFillDown, writesOut } from './groups';
+import { ROLES } from './headings';
 import { columnOf, type Layout } from './layout';
 import { NameResolver, type Resolution } from './nameResolver';
-import { isNamed, splitSuffix } from './names';
+import { finderOf, isNamed, splitSuffix } from './names';
 import { eachInSteps, stage, STEP } from './pace';
 import {
   Problem,
   type Answers,
-  type FillDown,
   type ListedRide,
   type RideList,
   type Surroundings,
   type UnresolvedRow,
 } from './rideList';
-import { createRideReader } from './rideReader';
+import { createRideReader, type Fields } from './rideReader';
+import { spellOut } from './spellOut';
 
-const TOTAL = /^((grand |sub)?totals?|sum|[合総小累]?計)[:：]?$/i;
-const PUNCTUATION = /^[-–—―=_*`~.: ]*$/;
 const DATES_SHARE = 0.2;
+/** Of a list's known attractions, the share that makes it a list of coasters. */
+const MOSTLY = 0.9;
 
-const isOurFile = (layout: Layout): boolean => columnOf(layout, 'attractionId') >= 0;
-
-/** The header again, as on each page of a printed list, a rule, or a row of totals. */
-function isFurniture({ cells }: Row, { hasHeader, columns }: Layout): boolean {
-  return (
-    (hasHeader && cells.every((cell, index) => cell === (columns[index]?.heading ?? ''))) ||
-    cells.every(cell => PUNCTUATION.test(cell)) ||
-    TOTAL.test(cells.find(Boolean) ?? '')
-  );
+function fieldReader(layout: Layout): (cells: string[]) => Fields {
+  const blank = Object.fromEntries(ROLES.map(role => [role, ''])) as Fields;
+  const roles = ROLES.filter(role => columnOf(layout, role) >= 0);
+  const indexes = roles.map(role => columnOf(layout, role));
+  return cells => {
+    const fields = { ...blank };
+    for (let at = 0; at < roles.length; at++) {
+      fields[roles[at]] = unguard(cells[indexes[at]] ?? '');
+    }
+    return fields;
+  };
 }
 
-/** The rows of a ranking have nothing to do with their neighbours, nor have the app's own. */
-function usualFillDown(layout: Layout): FillDown {
-  const isRanking = layout.columns.some(({ heading }) =>
-    /^(rank(ing)?|順位|ランク|ランキング)$/.test(keyOfHeading(heading)),
-  );
-  return isRanking || isOurFile(layout) ? 'never' : 'samePark';
-}
-
-/** The app's own file writes everything out, so a ditto mark there is someone's note. */
-async function spellOut(layout: Layout, pace: Pace): Promise<Layout> {
-  if (isOurFile(layout)) {
-    return layout;
-  }
-  const body: Row[] = [];
-  await eachInSteps(layout.body, STEP.rows, pace, row =>
-    body.push(withoutDittos(row, body[body.length - 1])),
-  );
-  return { ...layout, body };
+/** For an attraction that the catalog lacks. Only as a coaster does it count as a credit. */
+function usualGenre(layout: Layout, knownIds: string[], places: Places): Genre {
+  const heading = layout.columns[columnOf(layout, 'attraction')]?.heading ?? '';
+  const coasters = knownIds.filter(id => places.attraction(id).genre === 'coaster');
+  return /coaster|credit|コースター/i.test(heading) || coasters.length / knownIds.length >= MOSTLY
+    ? 'coaster'
+    : 'other';
 }
 
 function outcomeForRow({ outcome, question }: Resolution): string | Problem {
@@ -71,71 +63,67 @@ export async function readList(
   pace: Pace,
 ): Promise<RideList> {
   const { places, words } = surroundings;
-  const layout = await spellOut(written, stage(pace, 0, 0));
+  const layout = await spellOut(written, finderOf(places), stage(pace, 0, 0));
   const dates = await readDateColumn(layout, answers.dateOrder, stage(pace, 0, DATES_SHARE));
   const readRides = createRideReader(layout, dates, surroundings);
   const resolver = new NameResolver(surroundings, answers.names);
-  const columns = Object.fromEntries(ROLES.map(role => [role, columnOf(layout, role)]));
+  const fieldsOf = fieldReader(layout);
   const fillDown = answers.fillDown ?? usualFillDown(layout);
-  const listsCoasters = /coaster|コースター/i.test(
-    layout.columns[columns.attraction]?.heading ?? '',
-  );
-  const usualGenre: Genre = listsCoasters ? 'coaster' : 'other';
   const zoneNamed = memoize((name: string) => (isTimeZone(name) ? name : null));
   const suffixOf = memoize((name: string) => splitSuffix(name)[1]);
+  const groups = new Groups(fillDown, columnOf(written, 'park') >= 0 && !writesOut(layout, 'park'));
+  const attractionIds = new Set<string>();
 
-  const groups = new Groups(fillDown);
-
-  function readRow(row: Row, cell: (role: Role) => string): ListedRide[] | Problem {
+  function readRow(row: Row, line: number, fields: Fields): ListedRide[] | Problem {
     const listedPark = groups.park && outcomeForRow(groups.park);
     if (listedPark instanceof Problem) {
       return listedPark;
     }
-    const name = cell('attraction');
-    const genre = words.genres.get(cell('genre').toLowerCase()) ?? usualGenre;
+    const name = fields.attraction;
+    const genre = words.genres.get(fields.genre.toLowerCase());
     const attractionId = outcomeForRow(
-      resolver.attraction(name, cell('attractionId'), listedPark, genre),
+      resolver.attraction(name, fields.attractionId, listedPark, genre),
     );
     if (attractionId instanceof Problem) {
       return attractionId;
     }
+    attractionIds.add(attractionId);
     const parkId = resolver.parkOf(attractionId);
     if (!listedPark) {
       groups.arriveAt(parkId);
     }
-    const isPartOfName = (): boolean =>
-      resolver.newAttractions.has(attractionId) || isNamed(places.attraction(attractionId), name);
+    const suffix = suffixOf(name);
+    const isRemark =
+      suffix &&
+      !resolver.newAttractions.has(attractionId) &&
+      !isNamed(places.attraction(attractionId), name);
     return readRides({
       row: row.number,
       cells: row.cells,
-      cell,
+      line,
+      fields,
       parkId,
       attractionId,
       dateText: groups.date,
-      timeZone: zoneNamed(cell('timeZone')) ?? resolver.zoneOf(parkId),
-      suffix: suffixOf(name) && !isPartOfName() ? suffixOf(name) : '',
+      timeZone: zoneNamed(fields.timeZone) ?? resolver.zoneOf(parkId),
+      suffix: isRemark ? suffix : '',
     });
   }
 
   const rides: ListedRide[] = [];
   const unresolved: UnresolvedRow[] = [];
-  let [index, resolvedRows] = [0, 0];
-  await eachInSteps(layout.body, STEP.rows, stage(pace, DATES_SHARE, 1), row => {
-    const date = dates.texts[index++];
-    if (isFurniture(row, layout)) {
-      return;
-    }
-    const cell = (role: Role): string =>
-      columns[role] < 0 ? '' : unguard(row.cells[columns[role]] ?? '');
-    const [park, parkId] = [cell('park'), cell('parkId')];
-    const zone = zoneNamed(cell('timeZone')) ?? surroundings.timeZone;
-    const hasRide = Boolean(cell('attraction') || cell('attractionId'));
+  let resolvedRows = 0;
+  await eachInSteps(layout.body, STEP.rows, stage(pace, DATES_SHARE, 1), (row, line) => {
+    const fields = fieldsOf(row.cells);
+    const { park, parkId } = fields;
+    const zone = zoneNamed(fields.timeZone) ?? surroundings.timeZone;
+    const hasRide = Boolean(fields.attraction || fields.attractionId);
     groups.enter(row, {
-      date,
+      date: dates.texts[line],
       hasRide,
       park: park || parkId ? resolver.park(park, parkId, zone) : null,
     });
-    const result = hasRide ? readRow(row, cell) : null;
+    const result = hasRide ? readRow(row, line, fields) : null;
     if (result instanceof Problem) {
       unresolved.push({ ...result, row: row.number });
     } else if (result) {
@@ -148,6 +136,8 @@ export async function readList(
   );
 
   const isDay = (text: string): boolean => dates.dateOf(splitStamp(text).day) !== null;
+  const knownIds = [...attractionIds].filter(id => !resolver.newAttractions.has(id));
+  const genre = usualGenre(layout, knownIds, places);
   return {
     rowsRead: resolvedRows + unresolved.length,
     rides,
@@ -157,7 +147,10 @@ export async function readList(
     fillDown: [...groups.datesOverBlanks].some(isDay) ? fillDown : null,
     newEntries: {
       parks: [...resolver.newParks.values()],
-      attractions: [...resolver.newAttractions.values()],
+      attractions: [...resolver.newAttractions.values()].map(entry => ({
+        ...entry,
+        genre: entry.genre ?? genre,
+      })),
     },
   };
 }

@@ -47,6 +47,8 @@ export interface ListedRide extends Pick<
   'attractionId' | 'count' | 'waitMin' | 'seat' | 'note'
 > {
   row: number;
+  /** Tells apart the attractions that share a row. Each is counted as a row of its own. */
+  line: number;
   parkId: string;
   timeZone: string;
   /** Null for "ridden before". */

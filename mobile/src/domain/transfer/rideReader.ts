@@ -1,31 +1,47 @@
-import { memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import { fitsIn } from '../text';
 import { DAY, localDateOf, MINUTE } from '../time';
 import { LIMITS } from '../visits/visit';
-import { MINUTES_PER_DAY, readCount, readTime, readWait, saysNothing } from './cells';
+import { isPass, MINUTES_PER_DAY, readCount, readTime, readWait, saysNothing } from './cells';
 import { minutesInto, msAt } from './clock';
 import type { DateColumn } from './dateColumn';
 import { splitStamp } from './dates';
 import { minutesPerUnit, type Role } from './headings';
-import { columnOf, type Layout } from './layout';
+import { columnOf, isOurFile, SAMPLE, type Layout } from './layout';
+import { splitSuffix } from './names';
 import { MAX_DAILY_COUNT, Problem, type ListedRide, type Surroundings } from './rideList';
+
+/** A row's texts, by their columns' roles. A role that no column has is blank. */
+export type Fields = Record<Role, string>;
 
 /** A row whose names are settled. */
 export interface PlacedRow extends Pick<
   ListedRide,
-  'row' | 'parkId' | 'attractionId' | 'timeZone'
+  'row' | 'line' | 'parkId' | 'attractionId' | 'timeZone'
 > {
   cells: string[];
-  cell(role: Role): string;
+  fields: Fields;
   /** Its own, or its group's. */
   dateText: string;
   /** What followed the attraction's name, such as `[left]`. It is kept in the note. */
   suffix: string;
 }
 
-const COUNT_SUFFIX = /^.([x×] ?\d+|\d+[x回]).$/;
-
 type Timing = Pick<ListedRide, 'date' | 'time'>;
+
+/** `20 (Fast Lane)` is a wait and a remark for the note, and `Fast Lane` a remark alone. */
+function splitWait(cell: string): [string, string] {
+  return isPass(cell) ? ['', cell] : splitSuffix(cell);
+}
+
+/** In a list that never writes `13:15` or `09:15`, `1:15` is in the afternoon. */
+function clockReader(layout: Layout): typeof readTime {
+  const at = columnOf(layout, 'time');
+  const hasLongClock =
+    isOurFile(layout) ||
+    layout.body.slice(0, SAMPLE.rows).some(({ cells }) => /^(0|1[3-9]|2\d)/.test(cells[at]));
+  return cell => readTime(!hasLongClock && /^[1-6]:\d\d$/.test(cell) ? `${cell} pm` : cell);
+}
 
 /** Reads the dates, numbers and texts of rows. A row gives all of its rides or none. */
 export function createRideReader(
@@ -40,12 +56,16 @@ export function createRideReader(
   );
   // A long list repeats a few hundred values.
   const countOf = memoize(readCount);
-  const timeOf = memoize(readTime);
-  const waitOf = memoize((cell: string) => readWait(cell, waitUnit));
+  const timeOf = memoize(clockReader(layout));
+  const stampOf = memoize(splitStamp);
+  const waitOf = memoize((cell: string) => {
+    const [amount, remark] = splitWait(cell);
+    return { waitMin: readWait(amount, waitUnit), remark };
+  });
   const recentIn = memoize((zone: string) => localDateOf(now - 2 * DAY, zone));
 
   function readTiming(dateText: string, timeText: string, zone: string): Timing | Problem {
-    const stamp = splitStamp(dateText);
+    const stamp = stampOf(dateText);
     let date = dates.dateOf(stamp.day);
     if (typeof date !== 'string') {
       return date ?? { date, time: null };
@@ -65,28 +85,28 @@ export function createRideReader(
   }
 
   /** The date and the count of each ride in the row, as written. */
-  function occasionsOf({ cells, cell, dateText, suffix }: PlacedRow): [string, string][] {
+  function occasionsOf({ cells, fields, dateText }: PlacedRow): [string, string][] {
     if (tallies.length > 0) {
       return tallies
         .filter(({ index }) => countOf(cells[index] ?? '') !== 0)
         .map(({ heading, index }) => [heading, cells[index]]);
     }
-    const mark = isChecklist ? cell('ridden') : (COUNT_SUFFIX.exec(suffix)?.[1] ?? '1');
-    const isUnticked = countOf(mark) === 0 && (mark !== '' || !(cell('count') || cell('date')));
-    return isUnticked ? [] : [[dateText, cell('count') || mark || '1']];
+    const mark = isChecklist ? fields.ridden : '1';
+    const isUnticked = countOf(mark) === 0 && (mark !== '' || !(fields.count || fields.date));
+    return isUnticked ? [] : [[dateText, fields.count || mark || '1']];
   }
 
   return placed => {
-    const { row, parkId, attractionId, timeZone, cell, suffix } = placed;
-    const waitMin = waitOf(cell('wait'));
-    const entry = timeOf(cell('entry'));
-    const seat = words.seats.get(cell('seat').toLowerCase()) ?? cell('seat');
-    const note = suffix ? `${cell('note')} ${suffix}`.trim() : cell('note');
+    const { row, line, parkId, attractionId, timeZone, fields, suffix } = placed;
+    const { waitMin, remark } = waitOf(fields.wait);
+    const entry = timeOf(fields.entry);
+    const seat = words.seats.get(fields.seat.toLowerCase()) ?? fields.seat;
+    const note = suffix || remark ? compact([fields.note, suffix, remark]).join(' ') : fields.note;
     if (waitMin === undefined || (waitMin ?? 0) > LIMITS.waitMin.max) {
-      return new Problem('badWait', cell('wait'));
+      return new Problem('badWait', fields.wait);
     }
     if (entry === undefined || (entry ?? 0) >= MINUTES_PER_DAY) {
-      return new Problem('badTime', cell('entry'));
+      return new Problem('badTime', fields.entry);
     }
     if (!fitsIn(seat, LIMITS.seat)) {
       return new Problem('longSeat', seat);
@@ -97,7 +117,7 @@ export function createRideReader(
 
     const rides: ListedRide[] = [];
     for (const [dateText, countText] of occasionsOf(placed)) {
-      const timing = readTiming(dateText, cell('time'), timeZone);
+      const timing = readTiming(dateText, fields.time, timeZone);
       if (timing instanceof Problem) {
         return timing;
       }
@@ -111,6 +131,7 @@ export function createRideReader(
       }
       rides.push({
         row,
+        line,
         parkId,
         attractionId,
         timeZone,
@@ -123,6 +144,6 @@ export function createRideReader(
         note,
       });
     }
-    return rides.length > 0 ? rides : new Problem('notRidden', cell('attraction'));
+    return rides.length > 0 ? rides : new Problem('notRidden', fields.attraction);
   };
 }

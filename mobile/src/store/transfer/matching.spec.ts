@@ -40,6 +40,7 @@ describe('names', () => {
     ['Fuji-Q Hihgland,Fujiyama', 'whichPark'],
     ['Zzyzx Gardens,Fujiyama', 'unknownPark'],
     ['富士急,Fujiyama 2', 'whichAttraction'],
+    ['富士急,FUJIYAMA 3号', 'whichAttraction'],
     ['富士急,Taka', 'whichAttraction'],
     ['富士急,Hakugei', 'unknownAttraction'],
     ['富士急,Zzyzx', 'unknownAttraction'],

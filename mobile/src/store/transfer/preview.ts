@@ -3,10 +3,11 @@ import { readSheets, SheetError, type Pace, type Sheet } from '@hanken/sheets';
 import type { Places } from '../../domain/places/places';
 import type { Credits } from '../../domain/progress/credits';
 import { Refusal } from '../../domain/refusal';
-import { columnOf, listsRides, proposeLayout, type Layout } from '../../domain/transfer/layout';
+import { columnOf, listsRides, type Layout } from '../../domain/transfer/layout';
 import { finderOf } from '../../domain/transfer/names';
 import { eachInSteps, stage } from '../../domain/transfer/pace';
 import { planImport, type ImportPlan } from '../../domain/transfer/plan';
+import { proposeLayout } from '../../domain/transfer/proposeLayout';
 import { readList } from '../../domain/transfer/readList';
 import {
   NO_ANSWERS,
