@@ -3,7 +3,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { SHEET_LIMITS } from './limits';
 import { readSheets } from './read';
-import { csvHeader, csvLines, unguard } from './write';
+import { csvHeader, csvWriter, unguard } from './write';
 
 jest.setTimeout(60_000);
 
@@ -22,7 +22,7 @@ const withSheet = async (content, level = 1) =>
   zipSync({ ...unzipSync(await workbookOf([['a']])), [SHEET]: content }, { level });
 
 describe('a long text file', () => {
-  const text = Buffer.from(csvLines(LONG)).toString();
+  const text = Buffer.from(csvWriter()(LONG)).toString();
 
   it.each([
     ['UTF-8', () => Buffer.from(text)],
@@ -139,15 +139,15 @@ describe('a workbook', () => {
 
 describe('writing CSV', () => {
   it('starts with the mark that Excel needs, and ends lines as Windows does', () => {
-    expect(Buffer.from([...csvHeader(['日付']), ...csvLines([[0, null, 'a,b']])]).toString()).toBe(
-      '\ufeff日付\r\n0,,"a,b"\r\n',
-    );
+    expect(
+      Buffer.from([...csvHeader(['日付']), ...csvWriter()([[0, null, 'a,b']])]).toString(),
+    ).toBe('\ufeff日付\r\n0,,"a,b"\r\n');
   });
 
   it.each(['=1+1', '+81', '-5', '@home', '＝A1', '=A1\nsecond line', "'=1", '1-2'])(
     'keeps %j as text, and gives it back',
     async text => {
-      const [[, cell]] = await cellsOf(csvLines([['a', text]]));
+      const [[, cell]] = await cellsOf(csvWriter()([['a', text]]));
       expect(cell).toBe(`'${text}`);
       expect(unguard(cell)).toBe(text);
     },

@@ -9,16 +9,24 @@ export type Cell = string | number | null;
  */
 const NEEDS_GUARD = /^'*(?:[=+\-@＝＋－＠\t\r]|\d{1,2}[-/]\d{1,2}$)/;
 
-/** CSV lines in UTF-8, to follow `csvHeader` or other lines. */
-export function csvLines(rows: Cell[][]): Uint8Array {
-  return strToU8(
-    rows.length > 0 ? `${Papa.unparse(rows, { escapeFormulae: NEEDS_GUARD })}\r\n` : '',
-  );
+/** Gives a writer of CSV lines in UTF-8, to follow `csvHeader` or other lines. */
+export function csvWriter(): (rows: Cell[][]) => Uint8Array {
+  // A log repeats a few thousand values, and quoting them is most of the work.
+  const fields = new Map<Cell, string>();
+  function fieldOf(cell: Cell): string {
+    let field = fields.get(cell);
+    if (field === undefined) {
+      field = Papa.unparse([[cell]], { escapeFormulae: NEEDS_GUARD });
+      fields.set(cell, field);
+    }
+    return field;
+  }
+  return rows => strToU8(rows.map(cells => `${cells.map(fieldOf).join()}\r\n`).join(''));
 }
 
 /** A file's first line. Without the mark before it, Japanese Excel reads the file as Shift_JIS. */
 export function csvHeader(headings: string[]): Uint8Array {
-  return Uint8Array.from([...strToU8('\ufeff'), ...csvLines([headings])]);
+  return Uint8Array.from([...strToU8('\ufeff'), ...csvWriter()([headings])]);
 }
 
 /** The text that a cell held before it was written with an apostrophe in front. */

@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { badgeRecordSchema } from '../badges/earned';
 import { NO_OWN_ENTRIES, ownEntriesSchema } from '../places/ownEntries';
@@ -82,7 +81,7 @@ export function parseVisit(json: unknown): Visit | null {
   const records = [...rides, ...meals, ...notes, ...photos];
   const isSound =
     records.every(record => record.visitId === id) &&
-    uniqBy(records, record => record.id).length === records.length &&
+    new Set(records.map(record => record.id)).size === records.length &&
     photos.every(photo => photo.localUri === photoPath(photo.id)) &&
     // These ids become the keys of tallies.
     !(parkId in Object.prototype) &&

@@ -47,6 +47,10 @@ function conflictsOf<K extends RecordKind>(
 }
 
 function mergeBoth(phone: Visit, backup: Visit): Merged<Visit> {
+  // Most visits are the same on both sides, which their JSON shows many times faster.
+  if (JSON.stringify(phone) === JSON.stringify(backup)) {
+    return { merged: phone, conflicts: [] };
+  }
   const dated = onDateOf(phone, backup);
   const rides = mergeById(phone.rides, dated.rides);
   const meals = mergeById(phone.meals, dated.meals);

@@ -38,13 +38,6 @@ export const transfer = {
     item: 'Item',
     price: 'Price (yen)',
   },
-  transferTasks: {
-    reading: 'Reading the file',
-    checking: 'Checking the rows',
-    saving: 'Adding to your log',
-    undoing: 'Undoing the import',
-    exporting: 'Writing the files',
-  },
   export: {
     title: 'Export CSV',
     rowHint: 'Visits, rides and meals, for Excel',

@@ -39,13 +39,6 @@ export const transfer: Translation<typeof english> = {
     item: 'メニュー名',
     price: '金額（円）',
   },
-  transferTasks: {
-    reading: 'ファイルを読み込んでいます',
-    checking: '内容を確認しています',
-    saving: '記録に追加しています',
-    undoing: '元に戻しています',
-    exporting: 'ファイルを作成しています',
-  },
   export: {
     title: 'CSVに書き出す',
     rowHint: '来園・ライド・食事をExcelで開けます',

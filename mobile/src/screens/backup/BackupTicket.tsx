@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import Ticket from '../../components/layout/Ticket';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
-import Ticket from '../../components/layout/Ticket';
 import { usePhoneTime } from './usePhoneTime';
 
 interface BackupTicketProps {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Figure from '../../components/Figure';
+import Ticket from '../../components/layout/Ticket';
 import Text from '../../components/Text';
 import { addsAnything } from '../../domain/backup/preview';
 import { useFormat } from '../../hooks/useFormat';
 import type { Preview } from '../../store/backup/inspectBackup';
 import { space } from '../../theme/tokens';
-import Ticket from '../../components/layout/Ticket';
 import { usePhoneTime } from './usePhoneTime';
 
 interface RestoreTicketProps {

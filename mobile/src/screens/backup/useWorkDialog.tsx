@@ -4,11 +4,11 @@ import WorkDialog from './WorkDialog';
 
 /** Runs a task, and covers the screen with its progress for as long as it has any. */
 export function useWorkDialog(): <T>(title: string, task: () => Promise<T>) => Promise<T> {
-  const { backupWork } = useStores();
+  const { jobs } = useStores();
 
   return (title, task) => {
     let close: (() => void) | undefined;
-    const unsubscribe = backupWork.subscribe(({ progress }, before) => {
+    const unsubscribe = jobs.subscribe(({ progress }, before) => {
       if (!progress) {
         close?.();
       } else if (!before.progress) {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Ticket from '../../components/layout/Ticket';
 import Text from '../../components/Text';
 import { space } from '../../theme/tokens';
-import Ticket from '../../components/layout/Ticket';
 
 /** A picture of the kind of list that can be imported. */
 export default function ExampleTable(): ReactElement {

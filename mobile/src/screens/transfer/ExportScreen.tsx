@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Icon, { type IconName } from '../../components/Icon';
 import { RECORD_ICONS } from '../../components/icons';
+import Page from '../../components/layout/Page';
 import Screen from '../../components/layout/Screen';
 import TopBar from '../../components/layout/TopBar';
 import ListRow from '../../components/ListRow';
@@ -15,7 +16,6 @@ import { useLedger } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import FaultNotice from '../home/FaultNotice';
 import ActionBar from './ActionBar';
-import Page from '../../components/layout/Page';
 
 const ICONS: Record<ExportTable, IconName> = {
   rides: RECORD_ICONS.ride,
@@ -25,11 +25,11 @@ const ICONS: Record<ExportTable, IconName> = {
 
 export default function ExportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { exporter, credits } = useStores();
+  const { exporter, credits, jobs } = useStores();
   const ledger = useLedger();
   const hasCredits = useStore(credits, marked => Object.keys(marked).length > 0);
   const counts = { ...totalsOf(ledger), visits: ledger.entries.length };
-  useEffect(() => exporter.jobs.cancel, [exporter]);
+  useEffect(() => jobs.cancel, [jobs]);
 
   return (
     <Screen>
@@ -57,7 +57,7 @@ export default function ExportScreen(): ReactElement {
               {t('export.noBackup')}
             </Text>
           </Page>
-          <ActionBar jobs={exporter.jobs}>
+          <ActionBar>
             <Button
               icon="export-variant"
               label={t('export.all')}

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import Tabs from '../../components/Tabs';
 import Text from '../../components/Text';
 import { placesOf } from '../../domain/places/places';
 import { listsRides, type Column } from '../../domain/transfer/layout';
@@ -21,7 +22,6 @@ import FillDownRow from './FillDownRow';
 import ImportButton from './ImportButton';
 import ImportTicket from './ImportTicket';
 import NameItem from './NameItem';
-import PreviewTabs, { type Tab } from './PreviewTabs';
 import RideItem from './RideItem';
 import RowList from './RowList';
 import SheetChoice from './SheetChoice';
@@ -31,11 +31,12 @@ interface ImportPreviewProps {
   preview: Preview;
 }
 
+type Tab = 'questions' | 'rides' | 'columns' | 'faults';
 type Item = NameQuestion | ListedRide | Column | UnresolvedRow;
 
 export default function ImportPreview({ preview }: ImportPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { importer, catalog } = useStores();
+  const { catalog } = useStores();
   const { layout, list, plan, sheets, destination } = preview;
   const hasGuesses = layout.columns.some(({ isGuess }) => isGuess);
   const [wanted, setWanted] = useState<Tab>(
@@ -97,7 +98,15 @@ export default function ImportPreview({ preview }: ImportPreviewProps): ReactEle
     <>
       <ImportTicket fileName={preview.fileName} plan={plan} />
       {sheets.length > 1 && <SheetChoice sheets={sheets} sheetIndex={preview.sheetIndex} />}
-      <PreviewTabs tabs={tabs} current={tab} counts={counts} onChange={setWanted} />
+      <Tabs
+        tabs={tabs.map(value => ({
+          value,
+          label: t(`import.tabs.${value}`),
+          count: counts[value],
+        }))}
+        current={tab}
+        onChange={setWanted}
+      />
       {hint() ? (
         <Text variant="detail" color="secondary">
           {hint()}
@@ -118,7 +127,7 @@ export default function ImportPreview({ preview }: ImportPreviewProps): ReactEle
   return (
     <>
       <RowList<Item> header={header} footer={footer} items={items[tab]} renderItem={renderItem} />
-      <ActionBar jobs={importer.jobs}>
+      <ActionBar>
         <ImportButton {...plan.rows} />
       </ActionBar>
     </>

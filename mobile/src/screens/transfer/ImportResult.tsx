@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Section from '../../components/layout/Section';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useStores } from '../../hooks/useStores';
 import type { Result } from '../../store/transfer/importStore';
 import ActionBar from './ActionBar';
 import ImportTicket from './ImportTicket';
@@ -13,7 +12,6 @@ import { useUndoImport } from './useUndoImport';
 
 export default function ImportResult({ plan, receipt, unresolved }: Result): ReactElement {
   const { t } = useTranslation();
-  const { importer } = useStores();
   const undo = useUndoImport();
   return (
     <>
@@ -27,7 +25,7 @@ export default function ImportResult({ plan, receipt, unresolved }: Result): Rea
           </>
         }
       />
-      <ActionBar jobs={importer.jobs}>
+      <ActionBar>
         <Button kind="plain" label={t('import.undo')} onPress={() => undo(receipt)} />
         <Button label={t('common.done')} onPress={useGoBack()} />
       </ActionBar>

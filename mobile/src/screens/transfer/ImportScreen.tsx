@@ -7,16 +7,16 @@ import Screen from '../../components/layout/Screen';
 import TopBar from '../../components/layout/TopBar';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStores } from '../../hooks/useStores';
-import { isWriting } from '../../store/transfer/jobs';
+import { isFinal } from '../../store/jobs';
 import ImportPreview from './ImportPreview';
 import ImportResult from './ImportResult';
 import ImportStart from './ImportStart';
 
 export default function ImportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { importer } = useStores();
+  const { importer, jobs } = useStores();
   const { preview, result } = useStore(importer);
-  const isSaving = useStore(importer.jobs, ({ progress }) => isWriting(progress?.task));
+  const isSaving = useStore(jobs, ({ progress }) => isFinal(progress?.stage));
   useLeaveGuard(Boolean(preview?.isCorrected) && !isSaving);
   useEffect(() => importer.close, [importer]);
 

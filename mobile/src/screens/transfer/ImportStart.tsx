@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import Page from '../../components/layout/Page';
 import Text from '../../components/Text';
 import { useIsPro } from '../../hooks/usePro';
 import { useStores } from '../../hooks/useStores';
 import ActionBar from './ActionBar';
 import EarlierImports from './EarlierImports';
 import ExampleTable from './ExampleTable';
-import Page from '../../components/layout/Page';
 
 export default function ImportStart(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export default function ImportStart(): ReactElement {
         <Text color="secondary">{t('import.intro')}</Text>
         <EarlierImports />
       </Page>
-      <ActionBar jobs={importer.jobs}>
+      <ActionBar>
         {!isPro && (
           <Text variant="detail" color="secondary" centered>
             {t('import.freePreview')}

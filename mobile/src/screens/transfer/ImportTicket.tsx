@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Figure from '../../components/Figure';
+import Ticket from '../../components/layout/Ticket';
 import Text from '../../components/Text';
 import type { ImportPlan } from '../../domain/transfer/plan';
 import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../theme/tokens';
-import Ticket from '../../components/layout/Ticket';
 
 interface ImportTicketProps {
   fileName: string;

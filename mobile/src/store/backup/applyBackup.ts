@@ -7,10 +7,10 @@ import type { Visit } from '../../domain/visits/visit';
 import { restorePhoto } from '../../storage/backup/photoRestore';
 import { eachWatched } from '../../storage/backup/watch';
 import { visitKey } from '../../storage/visitRecords';
+import type { Job } from '../jobs';
 import type { BackupStatusStore } from './backupStatus';
 import { restoreExtras, type Logbook } from './extras';
 import type { Inspected } from './inspectBackup';
-import type { BeginStage } from './workStore';
 
 const VISITS_PER_STEP = 100;
 
@@ -68,7 +68,7 @@ export async function applyBackup(
   stores: Logbook,
   status: BackupStatusStore,
   { reader, manifest, preview, visits, photoIds }: Inspected,
-  begin: BeginStage,
+  { begin }: Job,
 ): Promise<void> {
   // A damaged photo shows here, while nothing has changed yet.
   await reader.unpack([...photoIds].map(photoName), begin('unpacking'));

@@ -59,21 +59,22 @@ it('leaves the photos to the archiver, and never reads one itself', async () => 
 
 it.each(['checking', 'writing', 'packing'])('can be cancelled while %s', async stage => {
   const app = await usedApp();
-  app.backupWork.subscribe(({ progress }) => progress?.stage === stage && app.backupWork.cancel());
+  app.jobs.subscribe(({ progress }) => progress?.stage === stage && app.jobs.cancel());
 
   expect(await app.backUp(accept)).toBe(false);
 
   expect(app.device.shared).toEqual([]);
   expect(app.device.cache.paths()).toEqual([]);
-  expect(app.backupWork.getState().progress).toBeNull();
+  expect(app.jobs.getState().progress).toBeNull();
 });
 
-it('does not count a file that no app took', async () => {
+it('does not count a file that no app took, but leaves it for one that did unreported', async () => {
   const app = await usedApp();
   app.device.nextShare('cancelled');
 
   expect(await app.backUp(accept)).toBe(false);
   expect(app.backupStatus.getState().lastBackup).toBeNull();
+  expect(app.device.cache.paths()).toContainEqual(expect.stringMatching(/\.zip$/));
 });
 
 it('says what it lacks before it is shared, afterwards, and when it is restored', async () => {

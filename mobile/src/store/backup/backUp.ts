@@ -1,10 +1,11 @@
 import { noop } from 'es-toolkit';
 import type { Omitted } from '../../domain/backup/format';
-import { toInstant, wallTimeOf } from '../../domain/time';
-import { OUTGOING, writeBackup } from '../../storage/backup/backupWriter';
+import { toInstant, wallTimeOf, type Instant } from '../../domain/time';
+import { OUTGOING, writeBackup, type WrittenBackup } from '../../storage/backup/backupWriter';
+import type { Job, Jobs } from '../jobs';
 import type { BackupStatusStore } from './backupStatus';
 import { countOmitted, extrasOf, type Logbook } from './extras';
-import type { WorkStore } from './workStore';
+import { refuseAsFileFault } from './fileFaults';
 
 /**
  * Writes a backup file and offers it to other apps. One that lacks something is offered only if
@@ -12,41 +13,42 @@ import type { WorkStore } from './workStore';
  */
 export type BackUp = (acceptGaps: (omitted: Omitted) => Promise<boolean>) => Promise<boolean>;
 
-export function createBackUp(stores: Logbook, status: BackupStatusStore, work: WorkStore): BackUp {
+export function createBackUp(stores: Logbook, status: BackupStatusStore, jobs: Jobs): BackUp {
   const { device, faults, log } = stores;
+
+  async function write(at: Instant, { begin }: Job): Promise<WrittenBackup> {
+    await log.loadAll();
+    const time = wallTimeOf(at, device.locale.timeZone()).replace('T', '-').replace(':', '');
+    const source = {
+      fileName: `hanken-backup-${time}.zip`,
+      createdAt: at,
+      history: log.history(),
+      extras: extrasOf(stores),
+      unreadable: countOmitted(faults.getState()),
+    };
+    return writeBackup(device, source, begin);
+  }
 
   return async acceptGaps => {
     const at = toInstant(Date.now());
-    const time = wallTimeOf(at, device.locale.timeZone()).replace('T', '-').replace(':', '');
-    let isTaken = false;
+    let isOffered = false;
     try {
-      const written = await work.run(async begin => {
-        begin('checking');
-        await log.loadAll();
-        const source = {
-          fileName: `hanken-backup-${time}.zip`,
-          createdAt: at,
-          history: log.history(),
-          extras: extrasOf(stores),
-          unreadable: countOmitted(faults.getState()),
-        };
-        return writeBackup(device, source, begin);
-      });
+      const written = await jobs.run('checking', job => write(at, job)).catch(refuseAsFileFault);
       if (!written) {
         return false;
       }
       const isComplete = written.omitted.records + written.omitted.photos === 0;
-      isTaken =
-        (isComplete || (await acceptGaps(written.omitted))) &&
-        (await device.shareSheet.share([written.uri], 'application/zip')) === 'shared';
+      isOffered = isComplete || (await acceptGaps(written.omitted));
+      const isTaken =
+        isOffered && (await device.shareSheet.share([written.uri], 'application/zip')) === 'shared';
       if (isTaken) {
         // The file is saved even if its date can't be.
         await status.update(state => ({ ...state, lastBackup: { at, isComplete } })).catch(noop);
       }
       return isTaken;
     } finally {
-      // On Android the app that took the file reads it after the sheet has closed.
-      if (!isTaken) {
+      // On Android an app may read the file after the sheet has closed, whatever the sheet said.
+      if (!isOffered) {
         await device.cache.remove(OUTGOING).catch(noop);
       }
     }

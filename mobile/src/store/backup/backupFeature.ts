@@ -5,16 +5,16 @@ import { SnapshotFiles } from '../../storage/backup/snapshotFiles';
 import { StoragePhase } from '../../storage/backup/storagePhase';
 import type { AccountStores } from '../account/accountFeature';
 import type { Feature } from '../coreStores';
+import type { Jobs } from '../jobs';
 import { createBackUp, type BackUp } from './backUp';
 import { createBackupStatus, type BackupStatusStore } from './backupStatus';
 import type { Logbook } from './extras';
+import { refuseAsFileFault } from './fileFaults';
 import { createRestoreStore, INCOMING, type RestoreStore } from './restoreStore';
 import { createSnapshotStore, type SnapshotStore } from './snapshotStore';
-import { createWorkStore, type WorkStore } from './workStore';
 
 export interface BackupStores {
   backupStatus: BackupStatusStore;
-  backupWork: Omit<WorkStore, 'run'>;
   backUp: BackUp;
   restore: RestoreStore;
   snapshots: SnapshotStore;
@@ -23,14 +23,13 @@ export interface BackupStores {
 }
 
 export function createBackup(
-  stores: Logbook & AccountStores,
+  stores: Logbook & AccountStores & { jobs: Jobs },
   restart: () => void,
 ): Feature<BackupStores> {
-  const { device, records } = stores;
+  const { device, jobs, records } = stores;
   const files = new SnapshotFiles(device);
   const phase = new StoragePhase(records, device, files);
   const status = createBackupStatus(stores);
-  const work = createWorkStore();
   const snapshots = createSnapshotStore(stores, status, files);
 
   async function erase(): Promise<void> {
@@ -56,16 +55,12 @@ export function createBackup(
   return {
     stores: {
       backupStatus: status,
-      backupWork: work,
-      backUp: createBackUp(stores, status, work),
-      restore: createRestoreStore(stores, status, work),
+      backUp: createBackUp(stores, status, jobs),
+      restore: createRestoreStore(stores, status, jobs),
       snapshots,
 
       async eraseEverything() {
-        await work.run(begin => {
-          begin('erasing');
-          return erase();
-        });
+        await jobs.run('erasing', erase).catch(refuseAsFileFault);
       },
     },
 

@@ -7,8 +7,8 @@ import type { Visit } from '../../domain/visits/visit';
 import { BackupReader } from '../../storage/backup/backupReader';
 import { lacksPhoto } from '../../storage/backup/photoRestore';
 import { visitKey } from '../../storage/visitRecords';
+import type { Job } from '../jobs';
 import { extrasOf, type Logbook } from './extras';
-import type { BeginStage } from './workStore';
 
 /** What the user is shown before anything changes. */
 export interface Preview {
@@ -40,7 +40,7 @@ export async function inspectBackup(
   stores: Logbook,
   zip: FileRef,
   subfolder: string,
-  begin: BeginStage,
+  { begin }: Job,
 ): Promise<Inspected> {
   const { device, faults, log } = stores;
   const reader = await BackupReader.open(device, zip, subfolder);

@@ -229,7 +229,7 @@ it.each([
   const source = await usedApp();
   const app = await launch();
   await previewOf(app, await backupOf(source));
-  const { subscribe, cancel } = app.backupWork;
+  const { subscribe, cancel } = app.jobs;
   const unsubscribe = subscribe(({ progress }) => progress?.stage === stage && cancel());
 
   expect(await app.restore.apply()).toBe(false);

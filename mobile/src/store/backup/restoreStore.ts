@@ -4,12 +4,13 @@ import type { PickedFile } from '../../device/files';
 import { BACKUP_LIMITS, tooLarge } from '../../domain/backup/layout';
 import { addsAnything } from '../../domain/backup/preview';
 import { requireRoom } from '../../storage/backup/room';
+import type { Job, Jobs } from '../jobs';
 import type { ReadonlyStore } from '../recordStore';
 import { applyBackup } from './applyBackup';
 import type { BackupStatusStore } from './backupStatus';
 import type { Logbook } from './extras';
+import { refuseAsFileFault } from './fileFaults';
 import { inspectBackup, type Inspected, type Preview } from './inspectBackup';
-import type { WorkStore } from './workStore';
 
 export const INCOMING = 'restore';
 const ZIP = `${INCOMING}/backup.zip`;
@@ -27,7 +28,7 @@ export interface RestoreStore extends ReadonlyStore<{ preview: Preview | null }>
 export function createRestoreStore(
   stores: Logbook,
   status: BackupStatusStore,
-  work: WorkStore,
+  jobs: Jobs,
 ): RestoreStore {
   const { cache, diskSpace } = stores.device;
   const { setState, ...store } = createStore(() => ({ preview: null as Preview | null }));
@@ -39,22 +40,28 @@ export function createRestoreStore(
     await cache.remove(INCOMING).catch(noop);
   }
 
+  async function read({ uri, size }: Omit<PickedFile, 'name'>, job: Job): Promise<Inspected> {
+    if ((size ?? 0) > BACKUP_LIMITS.bytes) {
+      throw tooLarge();
+    }
+    await requireRoom(diskSpace, size ?? 0);
+    await cache.copyIn(uri, ZIP);
+    return inspectBackup(stores, { folder: cache, path: ZIP }, UNPACKED, job);
+  }
+
+  const apply = (backup: Inspected, job: Job): Promise<void> =>
+    addsAnything(backup.preview.gains)
+      ? applyBackup(stores, status, backup, job)
+      : status.setRestoring(false);
+
   return {
     ...store,
     close,
 
-    async inspect({ uri, size }) {
+    async inspect(file) {
       await close();
       try {
-        inspected = await work.run(async begin => {
-          begin('opening');
-          if ((size ?? 0) > BACKUP_LIMITS.bytes) {
-            throw tooLarge();
-          }
-          await requireRoom(diskSpace, size ?? 0);
-          await cache.copyIn(uri, ZIP);
-          return inspectBackup(stores, { folder: cache, path: ZIP }, UNPACKED, begin);
-        });
+        inspected = await jobs.run('opening', job => read(file, job)).catch(refuseAsFileFault);
       } finally {
         await (inspected ? setState({ preview: inspected.preview }) : close());
       }
@@ -66,11 +73,9 @@ export function createRestoreStore(
       if (!backup) {
         return false;
       }
-      const outcome = await work.run(begin =>
-        addsAnything(backup.preview.gains)
-          ? applyBackup(stores, status, backup, begin)
-          : status.setRestoring(false),
-      );
+      const outcome = await jobs
+        .run('unpacking', job => apply(backup, job))
+        .catch(refuseAsFileFault);
       return outcome !== null;
     },
   };

@@ -1,4 +1,4 @@
-import { csvHeader, csvLines, type Pace } from '@hanken/sheets';
+import { csvHeader, csvWriter, type Pace } from '@hanken/sheets';
 import { chunk } from 'es-toolkit';
 import { Refusal } from '../../domain/refusal';
 import { resolveLanguage } from '../../domain/settings';
@@ -14,13 +14,12 @@ import { en } from '../../locales/en';
 import { formatFor } from '../../locales/format';
 import { ja } from '../../locales/ja';
 import type { CoreStores } from '../coreStores';
-import { createJobs, type Jobs } from './jobs';
+import type { Jobs } from '../jobs';
 
 const FOLDER = 'export';
 const VISITS_PER_WRITE = 20;
 
 export interface ExportStore {
-  jobs: Omit<Jobs, 'run'>;
   /** Writes a CSV file for each table, in the app's language, and opens the share sheet. Free. */
   share(tables: readonly ExportTable[]): Promise<void>;
 }
@@ -29,21 +28,18 @@ function refuseUnwritable(): never {
   throw new Refusal('export.failed');
 }
 
-export function createExportStore({
-  device,
-  settings,
-  log,
-  catalog,
-  credits,
-}: CoreStores): ExportStore {
+export function createExportStore(
+  { device, settings, log, catalog, credits }: CoreStores,
+  jobs: Jobs,
+): ExportStore {
   const { cache, locale } = device;
-  const jobs = createJobs();
 
   async function writeTable(table: ExportTable, pace: Pace): Promise<string> {
     const language = resolveLanguage(settings.getState().language, locale.languages());
     const words = { ...{ en, ja }[language], name: formatFor(language).name };
     const { places } = catalog.getState();
     const path = `${FOLDER}/hanken-${table}-${localDateOf(Date.now(), locale.timeZone())}.csv`;
+    const csvLines = csvWriter();
     const append = (bytes: Uint8Array): Promise<void> =>
       cache.appendBytes(path, bytes).catch(refuseUnwritable);
 
@@ -61,13 +57,11 @@ export function createExportStore({
   }
 
   return {
-    jobs,
-
     async share(tables) {
       if (jobs.getState().progress) {
         return;
       }
-      const uris = await jobs.run('exporting', async pace => {
+      const uris = await jobs.run('exporting', async ({ pace }) => {
         await log.loadAll();
         // Only now can the last export go: the app that got it may have read it long after.
         await cache.remove(FOLDER).catch(refuseUnwritable);

@@ -7,10 +7,10 @@ import type { ImportPlan } from '../../domain/transfer/plan';
 import { receiptsSchema, type Receipt, type Receipts } from '../../domain/transfer/receipts';
 import type { Answers, UnresolvedRow } from '../../domain/transfer/rideList';
 import type { CoreStores } from '../coreStores';
+import { isFinal, type Jobs, type Stage } from '../jobs';
 import type { ProStores } from '../pro/proFeature';
 import { createRecordStore, type ReadonlyStore, type RecordStore } from '../recordStore';
 import { undoImport, writeImport } from './importWrites';
-import { createJobs, isWriting, type Jobs, type Task } from './jobs';
 import { readPickedFile } from './pickedFile';
 import { openDraft, previewOf, type Destination, type Draft, type Preview } from './preview';
 
@@ -28,7 +28,6 @@ export interface ImportState {
 }
 
 export interface ImportStore extends ReadonlyStore<ImportState> {
-  jobs: Omit<Jobs, 'run'>;
   /** Earlier imports. A launch does not read them: call `open` first. */
   receipts: Omit<RecordStore<Receipts>, 'update'>;
   /** Opens the document picker, and previews the file. Free, as are the three corrections. */
@@ -46,10 +45,9 @@ export interface ImportStore extends ReadonlyStore<ImportState> {
 
 const CLOSED: ImportState = { preview: null, result: null };
 
-export function createImportStore(stores: CoreStores & ProStores): ImportStore {
+export function createImportStore(stores: CoreStores & ProStores, jobs: Jobs): ImportStore {
   const { device, log, catalog, credits, pro, badges } = stores;
   const { setState, ...store } = createStore(() => CLOSED);
-  const jobs = createJobs();
   const receipts = createRecordStore(stores, 'imports', receiptsSchema, { receipts: [] });
   const writers = { log, catalog, credits, receipts };
 
@@ -72,19 +70,21 @@ export function createImportStore(stores: CoreStores & ProStores): ImportStore {
     setState({ preview, result: null });
   }
 
-  const revise = (change: (preview: Preview) => Partial<Draft>): Promise<void> =>
-    jobs.run('checking', async pace => {
+  async function revise(change: (preview: Preview) => Partial<Draft>): Promise<void> {
+    await jobs.run('revising', async ({ pace }) => {
       const { preview } = store.getState();
       if (preview) {
         await show({ ...preview, ...change(preview), isCorrected: true }, pace);
       }
     });
+  }
 
-  const write = (task: Task, work: (pace: Pace) => Promise<void>): Promise<void> =>
-    jobs.run(task, async pace => {
+  async function write(name: Stage, work: (pace: Pace) => Promise<void>): Promise<void> {
+    await jobs.run(name, async ({ pace }) => {
       await receipts.open();
       await badges.batch(() => work(pace));
     });
+  }
 
   async function commit(pace: Pace): Promise<void> {
     pro.require('import');
@@ -106,13 +106,12 @@ export function createImportStore(stores: CoreStores & ProStores): ImportStore {
 
   return {
     ...store,
-    jobs,
     receipts,
 
     async chooseFile() {
       const file = await device.documentPicker.pick('table');
       if (file) {
-        await jobs.run('reading', async pace => {
+        await jobs.run('reading', async ({ pace }) => {
           const bytes = await readPickedFile(device.cache, file, stage(pace, 0, 0.1));
           const { places } = catalog.getState();
           const draft = await openDraft(file.name, bytes, places, stage(pace, 0.1, 0.7));
@@ -146,7 +145,7 @@ export function createImportStore(stores: CoreStores & ProStores): ImportStore {
       }),
 
     close() {
-      if (!isWriting(jobs.getState().progress?.task)) {
+      if (!isFinal(jobs.getState().progress?.stage)) {
         jobs.cancel();
         setState(CLOSED);
       }

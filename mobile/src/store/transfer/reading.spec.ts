@@ -267,7 +267,7 @@ it.each([
 });
 
 it('stops reading when it is cancelled', async () => {
-  const stop = app.importer.jobs.subscribe(app.importer.jobs.cancel);
+  const stop = app.jobs.subscribe(app.jobs.cancel);
   expect(await preview('ride', 'Fujiyama')).toBeNull();
   stop();
   expect(ridesOf(await preview('ride', 'Fujiyama'))).toEqual(['null fujiyama ×1']);
