@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LIMITS, PATHS } from '@hanken/contract';
+import { createPool } from '../src/prisma/pool';
 import { SweepService } from '../src/sweep/sweep.service';
 import { newEmail, outcome, type Client, type User } from './support/client';
 import { eventually } from './support/eventually';
@@ -69,10 +70,19 @@ describe('without PostgreSQL', () => {
 
     proxy.mend();
     const { key } = (await api.upload(user, { id })).body;
-    await stage.prisma.looseFile.updateMany({ data: { expiresAt: new Date(0) } });
-    await api.app.get(SweepService).sweep();
+    await stage.sweepLooseFiles();
     expect(await stage.files()).toHaveLength(2);
     await stage.api.image(key).expect(200);
+  });
+
+  it('outlives a connection that is ended just as the pool hands it out', async () => {
+    const pool = createPool(stage.settings.DATABASE_URL);
+    const client = await pool.connect();
+    await Promise.all([
+      new Promise(resolve => client.once('end', resolve)),
+      stage.prisma.$executeRaw`SELECT pg_terminate_backend(${client.processID}::int)`,
+    ]);
+    await eventually(() => expect(pool.totalCount).toBe(0));
   });
 
   it('loses neither a code nor its ten connections to transactions that are cut short', async () => {

@@ -1,19 +1,17 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { appendFile, cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { CATALOG_DIR } from '@hanken/catalog';
 import { catalogSchema, PATHS } from '@hanken/contract';
 import { PROJECT_ROOT } from '../src/settings/settings';
-import { SweepService } from '../src/sweep/sweep.service';
-import { Client, outcome } from './support/client';
+import { outcome } from './support/client';
 import { eventually } from './support/eventually';
 import { canvas } from './support/fixtures';
 import { holdWrites } from './support/hold';
+import { serve } from './support/serve';
 import { useStage } from './support/stage';
 
 const stage = useStage({ published: false });
@@ -31,23 +29,6 @@ async function command(...args: string[]) {
   return (await run(process.execPath, [...built('cli'), ...args], { DATABASE_URL })).stdout;
 }
 
-async function serve() {
-  const child = spawn(process.execPath, built('main'), {
-    cwd: PROJECT_ROOT,
-    env: { ...process.env, ...stage.settings, LOG_LEVEL: 'debug' },
-  });
-  const closed = once(child, 'close');
-  stage.closers.push(() => child.kill('SIGKILL'));
-  const lines: string[] = [];
-  for (const input of [child.stdout, child.stderr]) {
-    createInterface({ input }).on('line', line => lines.push(line));
-  }
-  const { port } = await eventually(() =>
-    JSON.parse(lines.find(line => line.includes('listening'))!),
-  );
-  return { api: new Client(`http://127.0.0.1:${port}`, stage.mail.inbox), child, closed, lines };
-}
-
 beforeAll(async () => {
   await run('npm', ['run', 'build']);
   expect(await command('catalog', 'publish')).toMatch(/^Published version/);
@@ -63,7 +44,7 @@ describe('the built server', () => {
   });
 
   it('loses nothing that it acknowledged when it is killed in mid-upload', async () => {
-    const { api, child, closed } = await serve();
+    const { api, child, closed } = await serve(stage, built('main'));
     const [user, id] = [await api.signIn(), randomUUID()];
     const acknowledged = [];
     for (const format of ['jpeg', 'png', 'webp'] as const) {
@@ -80,8 +61,7 @@ describe('the built server', () => {
     expect(await stage.api.dailyKeys()).toEqual(acknowledged);
 
     const retried = (await stage.api.upload(user, { ...AT_A_PARK, id })).body.key;
-    await stage.prisma.looseFile.updateMany({ data: { expiresAt: new Date(0) } });
-    await stage.api.app.get(SweepService).sweep();
+    await stage.sweepLooseFiles();
     expect(await stage.files()).toHaveLength(8);
     for (const key of [...acknowledged, retried]) {
       await stage.api.image(key).expect(200);
@@ -89,7 +69,7 @@ describe('the built server', () => {
   });
 
   it('finishes its requests when told to stop, and logs them with nothing private', async () => {
-    const { api, child, closed, lines } = await serve();
+    const { api, child, closed, lines } = await serve(stage, built('main'));
     const [user, id] = [await api.signIn(), randomUUID()];
     await api.register('mika@nowhere.invalid').expect(400);
     await api.http.get(`/${user.email}?code=${api.codeOf(user.email)}`).expect(404);

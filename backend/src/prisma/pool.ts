@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { Pool, type PoolClient } from 'pg';
 
 // Both are under the ten seconds that a phone waits, so it hears the 503.
@@ -25,8 +26,10 @@ export function createPool(connectionString: string): Pool {
     clearTimeout(loans.get(client));
     loans.delete(client);
   });
-  // Prisma never hands back a connection on which COMMIT or ROLLBACK failed.
   pool.on('connect', client => {
+    // Between the pool and a borrower no one listens, and an unheard error ends the process.
+    client.on('error', noop);
+    // Prisma never hands back a connection on which COMMIT or ROLLBACK failed.
     client.once('end', () => setImmediate(() => loans.has(client) && client.release(true)));
   });
   return pool;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Agent } from 'node:http';
 import { dailyPhotosSchema, PATHS, sessionSchema } from '@hanken/contract';
 import supertest from 'supertest';
 import type { CaughtMail } from '../../../dev/backend/mailCatcher';
@@ -22,8 +23,9 @@ export class Client {
   constructor(
     readonly url: string,
     private readonly inbox: CaughtMail[],
+    agent: Agent | false = false,
   ) {
-    this.http = supertest(url);
+    this.http = supertest.agent(url).use(request => request.agent(agent));
   }
 
   mailTo(email: string) {

@@ -6,11 +6,12 @@ import { PhotosService } from '../../src/photos/photos.service';
 import { PrismaService } from '../../src/prisma/prisma.service';
 import { PublishingService } from '../../src/publishing/publishing.service';
 import { startServer } from '../../src/server';
+import { SweepService } from '../../src/sweep/sweep.service';
 import { Client } from './client';
 import { release } from './fixtures';
 
 /** A database, media folder and mail catcher of a test file's own, and servers that share them. */
-class Stage {
+export class Stage {
   settings!: Record<string, string>;
   mail!: MailCatcher;
   api!: Awaited<ReturnType<Stage['addServer']>>;
@@ -47,6 +48,12 @@ class Stage {
   async files() {
     const names = await readdir(this.settings.MEDIA_DIR, { recursive: true });
     return names.filter(name => name.endsWith('.jpg'));
+  }
+
+  /** As the sweep would, once the files of unfinished uploads are old enough. */
+  async sweepLooseFiles() {
+    await this.prisma.looseFile.updateMany({ data: { expiresAt: new Date(0) } });
+    await this.api.app.get(SweepService).sweep();
   }
 
   async clearPhotos() {
