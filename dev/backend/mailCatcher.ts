@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo, Server } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface CaughtMail {
   to: string;
@@ -26,12 +26,16 @@ export async function listenOnLoopback(server: Server): Promise<number> {
 }
 
 /** A real SMTP server that delivers nothing. Like any other, it knows no `.invalid` address. */
-export async function startMailCatcher(onMail?: (mail: CaughtMail) => void): Promise<MailCatcher> {
+export async function startMailCatcher(
+  onMail?: (mail: CaughtMail) => void,
+  options?: SMTPServerOptions,
+): Promise<MailCatcher> {
   const inbox: CaughtMail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onRcptTo: ({ address }, _session, done) =>
       done(address.endsWith('.invalid') ? new Error(`5.1.2 No such domain: ${address}`) : null),
     onData(stream, { envelope }, done) {

@@ -18,9 +18,12 @@ export class MailService implements OnApplicationShutdown {
   private readonly transport: Transporter;
 
   constructor(config: ConfigService<Settings, true>) {
+    const url = config.get('SMTP_URL', { infer: true });
     this.transport = createTransport(
       {
-        url: config.get('SMTP_URL', { infer: true }),
+        url,
+        // Otherwise a server that offers no STARTTLS would be sent the password in the clear.
+        requireTLS: url.includes('@') && !url.includes('requireTLS=false'),
         dnsTimeout: SILENCE_MS,
         connectionTimeout: SILENCE_MS,
         greetingTimeout: SILENCE_MS,

@@ -29,3 +29,11 @@ it('never repeats a value that it refuses', () => {
   const settings = { ...required, DATABASE_URL: 'mysql://root:hunter2@localhost' };
   expect(() => parseSettings(settingsSchema, settings)).toThrow(/^(?![^]*hunter2)[^]*DATABASE_URL/);
 });
+
+it.each(['12/34', '12#34', '12?34'])(
+  'refuses the mail password %s, which would end the host',
+  password => {
+    const settings = { ...required, SMTP_URL: `smtps://hanken:${password}@mail.example` };
+    expect(() => parseSettings(settingsSchema, settings)).toThrow('percent-encoded');
+  },
+);

@@ -19,7 +19,10 @@ export const settingsSchema = storageSettingsSchema.extend({
   BACKEND_HOST: z.string().default('0.0.0.0'),
   BACKEND_PORT: z.coerce.number().int().min(0).max(65535).default(3001),
   JWT_SECRET: z.string().min(32, 'must be 32 characters or more; try `openssl rand -hex 32`'),
-  SMTP_URL: z.string().regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
+  SMTP_URL: z
+    .string()
+    .regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://')
+    .refine(url => !/\/\/.*[/?#].*@/.test(url), 'must have its user and password percent-encoded'),
   MAIL_FROM: z.string().includes('@', 'must hold an address'),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   CLIENT_LIMIT_SCALE: z.coerce.number().positive().default(1),
