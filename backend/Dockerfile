@@ -12,9 +12,10 @@ COPY contract contract
 COPY sheets sheets
 COPY catalog catalog
 COPY backend backend
+# --legacy-peer-deps lets the pruning take Prisma's tools and TypeScript, the client's optional peers.
 RUN npm run generate --workspace backend \
   && npm run build \
-  && npm prune --omit=dev --ignore-scripts \
+  && npm prune --omit=dev --legacy-peer-deps --ignore-scripts \
   && npm pkg set "scripts.catalog=node --conditions=built backend/dist/cli.js catalog" \
     "scripts.moderate=node --conditions=built backend/dist/cli.js moderate"
 
