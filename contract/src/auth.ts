@@ -36,3 +36,11 @@ export type LoginRequest = z.infer<typeof loginRequestSchema>;
 
 export const sessionSchema = z.object({ accessToken: z.string().min(1), tag: tagSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** What is left names the token's session and opens nothing, so a signed-out phone can keep it. */
+export function withoutSignature(token: string): string {
+  return token.slice(0, token.lastIndexOf('.') + 1);
+}
+
+/** Stands in for the bearer token, and gets a 204 whether or not that still worked. */
+export const logoutRequestSchema = z.object({ unsignedToken: z.string().optional() }).default({});

@@ -17,7 +17,7 @@ export const LIMITS = {
   earliestTakenOn: '1900-01-01',
   photosPerAccountPerDay: 30,
   reportsPerAccountPerDay: 30,
-  idsPerWithdrawal: 100,
+  idsPerRequest: 100,
   dailyPhotos: 20,
 
   // A client is one IPv4 address or IPv6 network. A park's Wi-Fi puts many people behind one.

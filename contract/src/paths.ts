@@ -4,7 +4,7 @@ export const PATHS = {
   register: '/auth/register',
   /** POST `LoginRequest` → 200 `Session`, or `CodeSent` if it had no code */
   login: '/auth/login',
-  /** POST with a token → 204 */
+  /** POST with a token, or `{unsignedToken}` → 204 */
   logout: '/auth/logout',
   /** DELETE with a token → 204. The account's photos and tokens go with it. */
   account: '/account',
@@ -16,8 +16,10 @@ export const PATHS = {
   photos: '/photos',
   /** GET → 200 `CommunityPhoto[]` */
   dailyPhotos: '/photos/daily',
-  /** POST `WithdrawalRequest`, with no token → 204 */
+  /** POST `PhotoIds`, with no token → 204. An id that was never uploaded is refused from then on. */
   withdrawals: '/photos/withdrawals',
+  /** POST `PhotoIds`, with no token → 200 `Takedowns`, by id, of those that were taken down */
+  takedowns: '/photos/takedowns',
   /** GET → 200 JPEG; 404 while the photo is not yet eligible, and once withdrawn or hidden */
   image: (key: string): string => `/photos/${key}/image`,
   /** As `image`, but small. */

@@ -40,11 +40,15 @@ export type CommunityPhoto = z.infer<typeof communityPhotoSchema>;
 
 export const dailyPhotosSchema = z.array(communityPhotoSchema);
 
-/** Succeeds for ids that were never uploaded too, and refuses them from then on. */
-export const withdrawalRequestSchema = z.object({
-  ids: z.array(photoIdSchema).min(1).max(LIMITS.idsPerWithdrawal),
+export const photoIdsSchema = z.object({
+  ids: z.array(photoIdSchema).min(1).max(LIMITS.idsPerRequest),
 });
-export type WithdrawalRequest = z.infer<typeof withdrawalRequestSchema>;
+export type PhotoIds = z.infer<typeof photoIdsSchema>;
+
+/** `hidden` waits for a moderator. `removed` is any id whose photo the server doesn't hold. */
+export const takedownsSchema = z.record(z.string(), z.enum(['hidden', 'removed']));
+export type Takedowns = z.infer<typeof takedownsSchema>;
+export type Takedown = Takedowns[string];
 
 export const REPORT_REASONS = ['offensive', 'privacy', 'copyright', 'spam', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, type Catalog } from '@hanken/contract';
+import { LIMITS, withoutSignature, type Catalog } from '@hanken/contract';
 import sharp from 'sharp';
 import bundled from '../../mobile/assets/catalog.json';
 import type { Backend } from '../../mobile/src/api/backend';
@@ -92,10 +92,13 @@ export function keepsTheContract(createSubject: () => Subject) {
       expect(error.values.minutes).toBeGreaterThan(30);
     });
 
-    it('revokes only the token that signs out', async () => {
+    it('revokes just one token by its unsigned part, which opens nothing', async () => {
       const phone = await signIn();
       const tablet = await signIn(phone.email);
-      await backend.signOut(phone.token);
+      const unsigned = withoutSignature(phone.token);
+      await refused(backend.deleteAccount(unsigned), 401, 'unauthorized');
+      await backend.signOut(unsigned);
+      await backend.signOut(unsigned);
       await refused(phone.share(), 401, 'unauthorized');
       expect(await tablet.share()).toMatch(/^p\//);
     });
@@ -106,7 +109,7 @@ export function keepsTheContract(createSubject: () => Subject) {
       await backend.deleteAccount(user.token);
       expect(await dailyKeys()).not.toContain(key);
       expect((await signIn(user.email)).tag).not.toBe(user.tag);
-      await refused(backend.signOut(user.token), 401, 'unauthorized');
+      await refused(user.share(), 401, 'unauthorized');
     });
   });
 
@@ -145,8 +148,27 @@ export function keepsTheContract(createSubject: () => Subject) {
     });
 
     it('refuses too long a list of withdrawals', async () => {
-      const ids = Array.from({ length: LIMITS.idsPerWithdrawal + 1 }, () => randomUUID());
+      const ids = Array.from({ length: LIMITS.idsPerRequest + 1 }, () => randomUUID());
       await refused(backend.withdraw(ids), 400, 'invalid_request');
+    });
+
+    it('says which photos were hidden or removed, and nothing of those that wait for their day', async () => {
+      const { share } = await signIn();
+      const ids = Array.from({ length: 5 }, () => randomUUID());
+      const [shown, early, hidden, withdrawn, unsent] = ids;
+      await share({ id: shown });
+      await share({ id: early, takenOn: daysFromToday(0) });
+      await share({ id: withdrawn });
+      await backend.withdraw([withdrawn]);
+      const key = await share({ id: hidden });
+      for (let reports = 0; reports < 3; reports++) {
+        await backend.report(key, 'privacy', (await signIn()).token);
+      }
+      expect(await backend.takedowns(ids)).toEqual({
+        [hidden]: 'hidden',
+        [withdrawn]: 'removed',
+        [unsent]: 'removed',
+      });
     });
 
     it('hides a photo once three accounts have reported it', async () => {

@@ -3,7 +3,8 @@ import {
   emailSchema,
   ERROR_STATUS,
   LIMITS,
-  withdrawalRequestSchema,
+  photoIdsSchema,
+  withoutSignature,
   type Catalog,
   type CommunityPhoto,
   type ErrorCode,
@@ -90,10 +91,11 @@ export function createMemoryBackend(disk: Disk = new Map()): MemoryBackend {
     }
   }
 
-  function isShown({ eligibleAt, reports }: StoredPhoto) {
-    const reporters = new Set(reports.flatMap(({ tag }) => tag ?? []));
-    return eligibleAt <= Date.now() && reporters.size < ACCOUNTS_TO_HIDE;
-  }
+  const isHidden = ({ reports }: StoredPhoto) =>
+    new Set(reports.flatMap(({ tag }) => tag ?? [])).size >= ACCOUNTS_TO_HIDE;
+  const isShown = (stored: StoredPhoto) => stored.eligibleAt <= Date.now() && !isHidden(stored);
+  const checked = (ids: string[]) =>
+    photoIdsSchema.safeParse({ ids }).data?.ids ?? refuse('invalid_request');
 
   const server: Requests = {
     async requestCode(_intent, email, language) {
@@ -116,15 +118,16 @@ export function createMemoryBackend(disk: Disk = new Map()): MemoryBackend {
       }
       codes.delete(email);
       const tag = tagsByEmail.get(email) ?? randomUUID();
-      const accessToken = randomUUID();
+      const accessToken = `${randomUUID()}.${randomUUID()}`;
       tagsByEmail.set(email, tag);
       tokens.set(accessToken, { email, tag });
       return { accessToken, tag };
     },
 
-    async signOut(token) {
-      accountOf(token);
-      tokens.delete(token);
+    async signOut(unsignedToken) {
+      tokens.forEach(
+        (_, token) => withoutSignature(token) === unsignedToken && tokens.delete(token),
+      );
     },
 
     async deleteAccount(token) {
@@ -165,13 +168,18 @@ export function createMemoryBackend(disk: Disk = new Map()): MemoryBackend {
     },
 
     async withdraw(ids) {
-      if (!withdrawalRequestSchema.safeParse({ ids }).success) {
-        refuse('invalid_request');
-      }
-      for (const key of ids.map(keyOf)) {
+      for (const key of checked(ids).map(keyOf)) {
         spentKeys.add(key);
         photos.delete(key);
       }
+    },
+
+    async takedowns(ids) {
+      const entries = checked(ids).map(id => {
+        const stored = photos.get(keyOf(id));
+        return [id, stored ? isHidden(stored) && 'hidden' : 'removed'];
+      });
+      return Object.fromEntries(entries.filter(([, takedown]) => takedown));
     },
 
     async report(key, reason, token) {

@@ -1,11 +1,17 @@
 import { PATHS, type CodeSent, type Session } from '@hanken/contract';
 import { Body, Controller, Header, HttpCode, Post } from '@nestjs/common';
-import { ApiExtraModels, ApiOkResponse, ApiOperation, refs } from '@nestjs/swagger';
+import { ApiBody, ApiExtraModels, ApiOkResponse, ApiOperation, refs } from '@nestjs/swagger';
 import { Caller, type CallerInfo } from '../common/caller.decorator';
 import { Access, SignedIn } from './access.decorator';
 import { AuthService, type Bearer } from './auth.service';
 import { CodesService } from './codes.service';
-import { CodeRequestDto, CodeSentDto, LoginRequestDto, SessionDto } from './dto/auth.dto';
+import {
+  CodeRequestDto,
+  CodeSentDto,
+  LoginRequestDto,
+  LogoutRequestDto,
+  SessionDto,
+} from './dto/auth.dto';
 
 @Controller()
 export class AuthController {
@@ -38,10 +44,11 @@ export class AuthController {
   }
 
   @Post(PATHS.logout)
-  @Access('account')
+  @Access('optional')
   @HttpCode(204)
-  @ApiOperation({ summary: 'Revoke this token' })
-  signOut(@SignedIn() { sessionId }: Bearer): Promise<void> {
-    return this.auth.signOut(sessionId);
+  @ApiOperation({ summary: 'Revoke this token, or one that is sent without its signature' })
+  @ApiBody({ type: LogoutRequestDto, required: false })
+  signOut(@Body() { unsignedToken }: LogoutRequestDto, @SignedIn() bearer?: Bearer): Promise<void> {
+    return this.auth.signOut(bearer?.sessionId ?? this.auth.sessionIdIn(unsignedToken));
   }
 }

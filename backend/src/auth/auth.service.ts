@@ -1,10 +1,14 @@
 import { LIMITS, type Session } from '@hanken/contract';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
 import { unauthorized } from '../common/api-error';
 import { DAY_MS, fromNow } from '../common/time';
 import { PrismaService, type Account } from '../prisma/prisma.service';
 import { CodesService } from './codes.service';
+
+const claimsSchema = z.object({ sid: z.uuid() });
 
 export interface Bearer {
   sessionId: string;
@@ -46,6 +50,15 @@ export class AuthService {
       throw unauthorized();
     }
     return { sessionId: session.id, account: session.account };
+  }
+
+  /** Checks no signature. A session's id is random, so only someone who had its token knows it. */
+  sessionIdIn(unsignedToken = ''): string {
+    const [, claims] = attempt(() => claimsSchema.parse(this.jwt.decode(unsignedToken)));
+    if (!claims) {
+      throw unauthorized();
+    }
+    return claims.sid;
   }
 
   async signOut(sessionId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { LIMITS, PATHS, PHOTO_FIELD, type Uploaded } from '@hanken/contract';
+import { LIMITS, PATHS, PHOTO_FIELD, type Takedowns, type Uploaded } from '@hanken/contract';
 import {
   Body,
   Controller,
@@ -29,10 +29,11 @@ import { DailyService } from './daily.service';
 import { KEY_PATTERN, KeyParamsDto } from './dto/key-params.dto';
 import {
   CommunityPhotoDto,
+  PhotoIdsDto,
+  TakedownsDto,
   UploadedDto,
   UploadFormDto,
   UploadRequestDto,
-  WithdrawalRequestDto,
 } from './dto/photo.dto';
 import { PhotosService } from './photos.service';
 import { UploadsService } from './uploads.service';
@@ -79,8 +80,17 @@ export class PhotosController {
   @Access('public')
   @HttpCode(204)
   @ApiOperation({ summary: 'Withdraw photos by the secret ids that they were shared under' })
-  withdraw(@Body() { ids }: WithdrawalRequestDto, @Caller() { client }: CallerInfo): Promise<void> {
+  withdraw(@Body() { ids }: PhotoIdsDto, @Caller() { client }: CallerInfo): Promise<void> {
     return this.photos.withdraw(ids, client);
+  }
+
+  @Post(PATHS.takedowns)
+  @Access('public')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Which of the photos with these secret ids are hidden or removed' })
+  @ApiOkResponse({ type: TakedownsDto })
+  findTakedowns(@Body() { ids }: PhotoIdsDto): Promise<Takedowns> {
+    return this.photos.findTakedowns(ids);
   }
 
   @Get(PATHS.image(KEY_PATTERN))

@@ -1,3 +1,4 @@
+import type { Takedown, Takedowns } from '@hanken/contract';
 import { Injectable } from '@nestjs/common';
 import { photoNotFound } from '../common/api-error';
 import { MediaService, type Size } from '../media/media.service';
@@ -26,6 +27,20 @@ export class PhotosService {
       throw photoNotFound();
     }
     return this.media.read(photo.file, size);
+  }
+
+  async findTakedowns(ids: string[]): Promise<Takedowns> {
+    const photos = await this.prisma.photo.findMany({
+      where: { key: { in: ids.map(keyOf) } },
+      select: { key: true, hidden: true },
+    });
+    const isHidden = new Map(photos.map(({ key, hidden }) => [key, hidden]));
+    return Object.fromEntries(
+      ids.flatMap((id): [string, Takedown][] => {
+        const hidden = isHidden.get(keyOf(id));
+        return hidden === false ? [] : [[id, hidden ? 'hidden' : 'removed']];
+      }),
+    );
   }
 
   async withdraw(ids: string[], client: string): Promise<void> {

@@ -3,6 +3,7 @@ import type {
   CommunityPhoto,
   ReportReason,
   Session,
+  Takedowns,
   UploadRequest,
 } from '@hanken/contract';
 import type { SignInIntent } from '../domain/community/signIn';
@@ -12,7 +13,7 @@ import type { Language } from '../domain/settings';
 export interface Backend {
   requestCode(intent: SignInIntent, email: string, language: Language): Promise<void>;
   signIn(email: string, code: string): Promise<Session>;
-  signOut(token: string): Promise<void>;
+  signOut(unsignedToken: string): Promise<void>;
   deleteAccount(token: string): Promise<void>;
   /** Its lists are empty unless its version is above `since`. */
   catalog(since: number): Promise<Catalog>;
@@ -20,6 +21,7 @@ export interface Backend {
   /** Sends the JPEG at `uri`, and gives its public key. */
   upload(token: string, fields: Required<UploadRequest>, uri: string): Promise<string>;
   withdraw(ids: string[]): Promise<void>;
+  takedowns(ids: string[]): Promise<Takedowns>;
   report(key: string, reason: ReportReason, token?: string): Promise<void>;
   uriOf(key: string, size: 'image' | 'thumbnail'): string;
 }

@@ -38,7 +38,8 @@ export class BackendError extends Refusal {
   }
 }
 
-/** A 4xx, as opposed to a failure that may pass by itself. */
+/** A 4xx, as opposed to a failure that may pass by itself. A 408 is the far end's timeout. */
 export function isRefusal(error: unknown): error is BackendError {
-  return error instanceof BackendError && error.status >= 400 && error.status < 500;
+  const status = error instanceof BackendError ? error.status : 0;
+  return status >= 400 && status < 500 && status !== 408;
 }

@@ -38,11 +38,23 @@ describe.each([
   ['dailyPhotos', []],
   ['upload', ['token', FIELDS, 'file:///a.jpg']],
   ['withdraw', [[FIELDS.id]]],
+  ['takedowns', [[FIELDS.id]]],
   ['report', ['p/8f2a', 'spam']],
 ])('%s', (name, args) => {
   it('does not take a Wi-Fi login page for an answer', async () => {
     answerWith(200, '<html>Welcome to the park’s Wi-Fi</html>');
     await expect(client[name](...args)).rejects.toMatchObject(UNREACHABLE);
+  });
+
+  it('gives up on an answer that begins and never ends', async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+    const begun = new Promise(resolve => (answer = response => response.write(' ', resolve)));
+    const outcome = client[name](...args).catch(error => error);
+    await begun;
+    jest.advanceTimersByTime(['catalog', 'upload'].includes(name) ? 90_000 : 10_000);
+    jest.useRealTimers();
+    const stillWaiting = new Promise(resolve => setImmediate(resolve, {}));
+    expect(await Promise.race([outcome, stillWaiting])).toMatchObject(UNREACHABLE);
   });
 
   it('asks to try again when the connection drops', async () => {

@@ -5,6 +5,7 @@ import {
   PATHS,
   PHOTO_FIELD,
   sessionSchema,
+  takedownsSchema,
   uploadedSchema,
 } from '@hanken/contract';
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
@@ -53,33 +54,47 @@ function bearer(token?: string): AxiosRequestConfig {
 }
 
 export function createClient(apiUrl: string): Backend {
-  const http = axios.create({ baseURL: apiUrl, timeout: TIMEOUT });
+  const http = axios.create({ baseURL: apiUrl });
+
+  // The phone's own timeout is not enough: iOS starts it again with every byte that arrives, and
+  // Android starts it only once the request is among the first five to its host.
+  function send(url: string, config: AxiosRequestConfig = {}): Promise<AxiosResponse> {
+    const { timeout = TIMEOUT } = config;
+    const controller = new AbortController();
+    const deadline = setTimeout(() => controller.abort(), timeout);
+    return http
+      .request({ ...config, url, timeout, signal: controller.signal })
+      .finally(() => clearTimeout(deadline));
+  }
+
+  const post = (url: string, data: object, config?: AxiosRequestConfig): Promise<AxiosResponse> =>
+    send(url, { ...config, method: 'POST', data });
+
   return {
     async requestCode(intent, email, language) {
       const headers = { 'Accept-Language': language };
-      await answerOf(http.post(PATHS[intent], { email }, { headers }), codeSentSchema.parse);
+      await answerOf(post(PATHS[intent], { email }, { headers }), codeSentSchema.parse);
     },
-    signIn: (email, code) => answerOf(http.post(PATHS.login, { email, code }), sessionSchema.parse),
-    signOut: token => done(http.post(PATHS.logout, {}, bearer(token))),
-    deleteAccount: token => done(http.delete(PATHS.account, bearer(token))),
+    signIn: (email, code) => answerOf(post(PATHS.login, { email, code }), sessionSchema.parse),
+    signOut: unsignedToken => done(post(PATHS.logout, { unsignedToken })),
+    deleteAccount: token => done(send(PATHS.account, { ...bearer(token), method: 'DELETE' })),
 
     catalog: since =>
-      answerOf(
-        http.get(PATHS.catalog, { params: { since }, timeout: TRANSFER_TIMEOUT }),
-        readCatalog,
-      ),
+      answerOf(send(PATHS.catalog, { params: { since }, timeout: TRANSFER_TIMEOUT }), readCatalog),
 
-    dailyPhotos: () => answerOf(http.get(PATHS.dailyPhotos), dailyPhotosSchema.parse),
+    dailyPhotos: () => answerOf(send(PATHS.dailyPhotos), dailyPhotosSchema.parse),
     async upload(token, fields, uri) {
       const form = new FormData();
       Object.entries(fields).forEach(([name, value]) => form.append(name, value));
       // React Native's FormData takes a file by its address, where the standard one takes a Blob.
       form.append(PHOTO_FIELD, { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
-      const options = { ...bearer(token), timeout: TRANSFER_TIMEOUT };
-      return (await answerOf(http.postForm(PATHS.photos, form, options), uploadedSchema.parse)).key;
+      const headers = { ...bearer(token).headers, 'Content-Type': 'multipart/form-data' };
+      const request = post(PATHS.photos, form, { headers, timeout: TRANSFER_TIMEOUT });
+      return (await answerOf(request, uploadedSchema.parse)).key;
     },
-    withdraw: ids => done(http.post(PATHS.withdrawals, { ids })),
-    report: (key, reason, token) => done(http.post(PATHS.reports(key), { reason }, bearer(token))),
+    withdraw: ids => done(post(PATHS.withdrawals, { ids })),
+    takedowns: ids => answerOf(post(PATHS.takedowns, { ids }), takedownsSchema.parse),
+    report: (key, reason, token) => done(post(PATHS.reports(key), { reason }, bearer(token))),
     uriOf: (key, size) => http.getUri({ url: PATHS[size](key) }),
   };
 }

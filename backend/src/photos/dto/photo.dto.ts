@@ -1,9 +1,10 @@
 import {
   communityPhotoSchema,
   PHOTO_FIELD,
+  photoIdsSchema,
+  takedownsSchema,
   uploadedSchema,
   uploadRequestSchema,
-  withdrawalRequestSchema,
 } from '@hanken/contract';
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
@@ -15,4 +16,5 @@ export class UploadFormDto extends createZodDto(
 ) {}
 export class UploadedDto extends createZodDto(uploadedSchema) {}
 export class CommunityPhotoDto extends createZodDto(communityPhotoSchema) {}
-export class WithdrawalRequestDto extends createZodDto(withdrawalRequestSchema) {}
+export class PhotoIdsDto extends createZodDto(photoIdsSchema) {}
+export class TakedownsDto extends createZodDto(takedownsSchema) {}

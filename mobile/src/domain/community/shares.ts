@@ -1,4 +1,4 @@
-import { photoIdSchema, tagSchema, type ErrorCode } from '@hanken/contract';
+import { photoIdSchema, tagSchema, type ErrorCode, type Takedown } from '@hanken/contract';
 import { z } from 'zod';
 import type { Photo } from '../visits/visit';
 
@@ -76,9 +76,11 @@ export function idToWithdraw(photo: SharedPhoto, share: Share | undefined): stri
 /** Why a queued photo has not gone yet. */
 export type Wait = 'signIn' | 'otherAccount' | 'offline' | 'limit' | 'turn';
 
-export type ShareStatus =
-  | { state: 'private' | 'withdrawing' | 'sending' }
+export type ChosenStatus =
+  | { state: 'withdrawing' | 'sending' | Takedown }
   /** A backup can't tell whether the photo was withdrawn after it was made. */
   | { state: 'shared'; knownFrom?: 'backup' }
   | { state: 'waiting'; wait: Wait }
   | { state: 'failed'; failure: Failure };
+
+export type ShareStatus = ChosenStatus | { state: 'private' };

@@ -24,6 +24,7 @@ export const account: Translation<typeof english> = {
     emailUse: 'メールアドレスはサインインにのみ使い、公開されることはありません。',
     badEmail: 'name@example.com の形式で入力してください。',
     sendCode: 'コードを送信',
+    haveCode: '届いたコードを入力',
     codeTitle: '確認コードを入力',
     codeHint: '{{email}} に確認コードを送りました。有効期限は{{minutes}}分です。',
     code: '確認コード',
@@ -45,6 +46,7 @@ export const account: Translation<typeof english> = {
     deleteTitle: 'アカウントを削除しますか？',
     deleteMessage:
       'メールアドレスと投稿したすべての写真がサーバーから削除され、元に戻せません。この端末の記録と写真は残ります。\n\nProの請求は、ストアで解約するまで続きます。',
+    deleting: 'サーバーと通信しています…',
     deleted: 'アカウントを削除しました',
   },
   community: {
@@ -104,6 +106,7 @@ export const account: Translation<typeof english> = {
     shareMessage: '来園の翌日から、パーク名と日付とともにほかのユーザーに表示されます。',
     confirm: '投稿する',
     withdraw: '取り下げる',
+    dismiss: '確認しました',
     retry: '再試行',
     deleteMessage: '$t(photos.deleteMessage)投稿も取り下げられます。',
     ownPark: '自分で追加したパークの写真は投稿できません。',
@@ -119,11 +122,16 @@ export const account: Translation<typeof english> = {
       sending: '送信中',
       shared: '投稿済み',
       failed: '投稿に失敗',
+      hidden: '運営が確認中',
+      removed: '公開終了',
     },
     hints: {
       withdrawing: 'サーバーに接続でき次第、取り下げます。',
       sending: '位置情報を除いて送信しています。',
       shared: '「みんなの写真」に日替わりで表示されます。',
+      hidden: '報告があったため、確認が終わるまで非公開になっています。',
+      removed:
+        '運営の判断、またはほかの端末からの操作で取り下げられました。写真はこの端末に残っています。',
       backup: 'バックアップの時点で投稿済みの写真です。',
       tomorrow: '来園翌日の4:00から公開されます。',
     },

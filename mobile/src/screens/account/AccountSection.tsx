@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { confirm } from '../../components/feedback/confirm';
@@ -15,6 +15,7 @@ export default function AccountSection(): ReactElement {
   const { session, deleteAccount } = useStores();
   const account = useStore(session, state => state.account);
   const signIn = useSignIn();
+  const [isDeleting, setDeleting] = useState(false);
 
   async function handleSignOut(): Promise<void> {
     const question = { title: t('account.signOutTitle'), message: t('account.signOutMessage') };
@@ -27,7 +28,8 @@ export default function AccountSection(): ReactElement {
   async function handleDelete(): Promise<void> {
     const question = { title: t('account.deleteTitle'), message: t('account.deleteMessage') };
     if (await confirm({ ...question, confirmLabel: t('account.delete'), destructive: true })) {
-      await deleteAccount();
+      setDeleting(true);
+      await deleteAccount().finally(() => setDeleting(false));
       showToast({ message: t('account.deleted') });
     }
   }
@@ -43,6 +45,7 @@ export default function AccountSection(): ReactElement {
             <ListRow
               icon="account-remove-outline"
               title={t('account.delete')}
+              subtitle={isDeleting ? t('account.deleting') : undefined}
               onPress={handleDelete}
             />
           </>

@@ -32,11 +32,12 @@ export default function SignInForm({
     return null;
   }
 
-  const sendCode = async (email: string): Promise<void> => {
-    await session.requestCode(intent, email);
+  const askForCode = async (email: string): Promise<void> => {
     code.clear();
     setSent({ email, isRepeat: sent !== null });
   };
+  const sendCode = (email: string): Promise<void> =>
+    session.requestCode(intent, email).then(() => askForCode(email));
 
   return sent ? (
     <SignInStep
@@ -60,7 +61,7 @@ export default function SignInForm({
         icon="email-sync-outline"
         label={t('signIn.resend')}
         onPress={() => code.attempt(() => sendCode(sent.email))}
-        style={styles.resend}
+        style={styles.chip}
       />
     </SignInStep>
   ) : (
@@ -78,6 +79,15 @@ export default function SignInForm({
       }}
       onSubmit={sendCode}
       onBack={onClose}>
+      {/* On a weak signal the request can arrive and its answer be lost. */}
+      {address.problem === t('backend.unreachable') && (
+        <Chip
+          label={t('signIn.haveCode')}
+          trailingIcon="arrow-right"
+          onPress={() => address.submit(askForCode)}
+          style={styles.chip}
+        />
+      )}
       <Text variant="detail" color="secondary">
         {t('signIn.emailUse')}
       </Text>
@@ -93,5 +103,5 @@ const styles = StyleSheet.create({
     letterSpacing: 10,
     textAlign: 'center',
   },
-  resend: { alignSelf: 'flex-start' },
+  chip: { alignSelf: 'flex-start' },
 });

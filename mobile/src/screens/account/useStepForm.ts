@@ -63,7 +63,10 @@ export function useStepForm(rule: z.ZodType<string, string>): StepForm {
     problem,
     offset,
     attempt,
-    clear: () => reset(),
+    clear() {
+      reset();
+      setProblem(null);
+    },
     submit: request =>
       handleSubmit(
         ({ text }) => attempt(() => request(text)),

@@ -11,6 +11,7 @@ import ListRow from '../../components/ListRow';
 import { useFormat } from '../../hooks/useFormat';
 import { useStores } from '../../hooks/useStores';
 import { askToAcceptTerms } from './askToAcceptTerms';
+import { useSharing } from './useShareStatus';
 
 export default function CommunitySettings(): ReactElement {
   const { t } = useTranslation();
@@ -19,8 +20,8 @@ export default function CommunitySettings(): ReactElement {
   const { settings, photoSharing, dailyPhotos } = useStores();
   const { dailyPhotosEnabled, sharePhotosOptIn } = useStore(settings);
   const blockedTags = useStore(dailyPhotos, state => state.blockedTags);
-  const failed = useStore(photoSharing, state => state.count('failed'));
-  const queued = useStore(photoSharing, state => state.count('queued'));
+  const { count } = useSharing();
+  const [failed, queued] = [count('failed'), count('queued')];
 
   async function handleOptIn(): Promise<void> {
     if (await askToAcceptTerms()) {

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,17 +8,43 @@ import Chip from '../../components/Chip';
 import { confirm } from '../../components/feedback/confirm';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
+import type { ChosenStatus } from '../../domain/community/shares';
 import { isDayOver } from '../../domain/visits/lifecycle';
 import type { Photo, Visit } from '../../domain/visits/visit';
 import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
 import { useSignIn } from '../account/useSignIn';
 import { askToAcceptTerms } from './askToAcceptTerms';
-import { SHARE_MARKS, useShareStatus } from './useShareStatus';
+import { SHARE_MARKS, useStatusOf } from './useShareStatus';
 
 interface SharePanelProps {
   visit: Visit;
   photo: Photo;
+}
+
+const WAYS_OUT = {
+  waiting: 'common.cancel',
+  sending: 'common.cancel',
+  failed: 'common.cancel',
+  shared: 'sharing.withdraw',
+  hidden: 'sharing.withdraw',
+  removed: 'sharing.dismiss',
+} as const;
+
+function explain(status: ChosenStatus, visit: Visit, t: TFunction): string {
+  switch (status.state) {
+    case 'waiting':
+      return t(`sharing.waits.${status.wait}`);
+    case 'failed':
+      return t(`sharing.failures.${status.failure}`);
+    case 'shared':
+      if (status.knownFrom) {
+        return t('sharing.hints.backup');
+      }
+      return t(isDayOver(visit, Date.now()) ? 'sharing.hints.shared' : 'sharing.hints.tomorrow');
+    default:
+      return t(`sharing.hints.${status.state}`);
+  }
 }
 
 /** Says whether one of the user's photos is shared with the community, and changes that. */
@@ -25,8 +52,7 @@ export default function SharePanel({ visit, photo }: SharePanelProps): ReactElem
   const { t } = useTranslation();
   const { photoSharing, settings } = useStores();
   const signIn = useSignIn();
-  const status = useShareStatus()(photo);
-  const { state } = status;
+  const status = useStatusOf(photo);
 
   async function queue(): Promise<void> {
     if (await signIn()) {
@@ -38,14 +64,15 @@ export default function SharePanel({ visit, photo }: SharePanelProps): ReactElem
   async function handleShare(): Promise<void> {
     const question = { title: t('sharing.shareTitle'), message: t('sharing.shareMessage') };
     const isWanted = settings.getState().sharePhotosOptIn
-      ? state === 'failed' || (await confirm({ ...question, confirmLabel: t('sharing.confirm') }))
+      ? status.state === 'failed' ||
+        (await confirm({ ...question, confirmLabel: t('sharing.confirm') }))
       : await askToAcceptTerms();
     if (isWanted) {
       await queue();
     }
   }
 
-  if (state === 'private') {
+  if (status.state === 'private') {
     return photoSharing.canShareFrom(visit) ? (
       <Button kind="outline" icon="earth" label={t('sharing.share')} onPress={handleShare} />
     ) : (
@@ -55,22 +82,7 @@ export default function SharePanel({ visit, photo }: SharePanelProps): ReactElem
     );
   }
 
-  function explanation(): string {
-    switch (status.state) {
-      case 'waiting':
-        return t(`sharing.waits.${status.wait}`);
-      case 'failed':
-        return t(`sharing.failures.${status.failure}`);
-      case 'shared':
-        if (status.knownFrom) {
-          return t('sharing.hints.backup');
-        }
-        return t(isDayOver(visit, Date.now()) ? 'sharing.hints.shared' : 'sharing.hints.tomorrow');
-      default:
-        return t(state === 'sending' ? 'sharing.hints.sending' : 'sharing.hints.withdrawing');
-    }
-  }
-
+  const { state } = status;
   return (
     <Card style={styles.panel}>
       <View accessible aria-live="polite" style={styles.status}>
@@ -79,15 +91,12 @@ export default function SharePanel({ visit, photo }: SharePanelProps): ReactElem
           <Text variant="strong">{t(`sharing.states.${state}`)}</Text>
         </View>
         <Text variant="detail" color="secondary">
-          {explanation()}
+          {explain(status, visit, t)}
         </Text>
       </View>
       {state !== 'withdrawing' && (
         <View style={styles.line}>
-          <Chip
-            label={t(state === 'shared' ? 'sharing.withdraw' : 'common.cancel')}
-            onPress={() => photoSharing.withdraw(photo)}
-          />
+          <Chip label={t(WAYS_OUT[state])} onPress={() => photoSharing.withdraw(photo)} />
           {state === 'failed' && (
             <Button compact label={t('sharing.retry')} onPress={handleShare} />
           )}

@@ -13,7 +13,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHistory, usePlaces } from '../../hooks/useLog';
 import { space } from '../../theme/tokens';
 import Thumbnail from '../photos/Thumbnail';
-import { useShareStatus } from './useShareStatus';
+import { useSharing } from './useShareStatus';
 
 const CELL_PADDING = space.md / 2;
 
@@ -24,7 +24,7 @@ export default function SharedPhotosScreen(): ReactElement {
   const places = usePlaces();
   const format = useFormat();
   const history = useHistory();
-  const statusOf = useShareStatus();
+  const { statusOf } = useSharing();
   const chosen = (history ?? []).flatMap(visit =>
     visit.photos
       .map(photo => ({ visit, photo, state: statusOf(photo).state }))

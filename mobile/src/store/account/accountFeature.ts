@@ -5,6 +5,7 @@ import { createDailyStore, type DailyStore } from '../community/dailyStore';
 import { createSharingStore, type SharingStore } from '../community/sharingStore';
 import type { CoreStores, Feature } from '../coreStores';
 import { createBackground, type Connection } from './background';
+import { REVOCATIONS_KEY } from './revocations';
 import { createSessionStore, type SessionStore } from './sessionStore';
 
 export interface AccountEnvironment {
@@ -23,7 +24,7 @@ export interface AccountStores {
   deleteAccount(): Promise<void>;
   /**
    * Queues the withdrawal of every shared or queued photo, and signs out. Gives the storage keys
-   * that erasing must keep, so that those withdrawals still go out.
+   * that erasing must keep, so that the server still hears of both.
    */
   beforeErase(): Promise<string[]>;
 }
@@ -58,7 +59,7 @@ export function createAccount(
       async beforeErase() {
         await photoSharing.withdrawAll();
         await session.signOut();
-        return photoSharing.withdrawalKeys();
+        return [...photoSharing.withdrawalKeys(), REVOCATIONS_KEY];
       },
     },
 

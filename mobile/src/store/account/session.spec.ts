@@ -1,3 +1,4 @@
+import { withoutSignature } from '@hanken/contract';
 import { createTestDevice } from '../../../../test/doubles/testDevice';
 import {
   hold,
@@ -115,6 +116,38 @@ describe('signing out', () => {
   });
 
   it.each([
+    ['a restart', () => {}],
+    ['erasing everything', app => app.eraseEverything()],
+  ])('revokes each token after %s, and keeps none whole', async (_, interrupt) => {
+    let app = await run();
+    await setOnline(app, false);
+    const tokens = [];
+    for (const email of ['mika@example.com', 'ren@example.com']) {
+      tokens.push((await signIn(app, email)).accessToken);
+      await app.session.signOut();
+      await interrupt(app);
+      app = await run(app.device);
+    }
+    const stored = () => [...app.device.storage.values].join();
+    tokens.forEach(token => expect(stored()).not.toContain(token));
+
+    await setOnline(app, true);
+    for (const token of tokens) {
+      await expect(app.backend.deleteAccount(token)).rejects.toMatchObject({ status: 401 });
+      expect(stored()).not.toContain(withoutSignature(token));
+    }
+  });
+
+  it('revokes the token on a full phone', async () => {
+    const app = await run();
+    const { accessToken } = await signIn(app);
+    app.device.storage.failWrites();
+    await app.session.signOut();
+    await pass();
+    await expect(app.backend.deleteAccount(accessToken)).rejects.toMatchObject({ status: 401 });
+  });
+
+  it.each([
     ['keychain', device => jest.spyOn(device.keychain, 'clear').mockRejectedValue(new Error())],
     ['storage', device => device.storage.failWrites({ times: 1 })],
   ])('holds after a restart although the %s failed', async (_, breakIt) => {
@@ -129,7 +162,7 @@ describe('signing out', () => {
 describe('a 401', () => {
   it('clears the token', async () => {
     const { app } = await withQueue(1);
-    await app.backend.signOut(accountOf(app).accessToken);
+    await app.backend.deleteAccount(accountOf(app).accessToken);
     await setOnline(app, true);
     expect([accountOf(app), await app.device.keychain.read()]).toEqual([null, null]);
   });

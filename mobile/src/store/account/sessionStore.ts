@@ -12,6 +12,7 @@ import { StorageError } from '../../storage/storageError';
 import type { CoreStores } from '../coreStores';
 import { createRecordStore, type ReadonlyStore } from '../recordStore';
 import type { Background } from './background';
+import { createRevoker } from './revocations';
 
 const installationSchema = z.object({
   /** Sign-in has been shown, and answered or skipped. */
@@ -53,15 +54,7 @@ export function createSessionStore(
     account: null,
   }));
   const inOrder = createSerial();
-
-  // Kept in memory alone, because signing out must leave no token on the phone.
-  const toRevoke: string[] = [];
-  const revoke = background.add(async () => {
-    while (toRevoke.length > 0) {
-      await backend.signOut(toRevoke[0]).catch(error => isRefusal(error) || Promise.reject(error));
-      toRevoke.shift();
-    }
-  });
+  const revoke = createRevoker(core.records, backend, background);
 
   async function readAccount(): Promise<Account> {
     return accountSchema.parse(JSON.parse((await keychain.read()) ?? ''));
@@ -126,8 +119,7 @@ export function createSessionStore(
       const { account } = store.getState();
       if (account) {
         await inOrder(() => forget(account));
-        toRevoke.push(account.accessToken);
-        revoke();
+        await revoke(account.accessToken);
       }
     },
 

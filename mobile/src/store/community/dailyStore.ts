@@ -57,8 +57,11 @@ export function createDailyStore(online: Online): DailyStore {
   function publish(): void {
     const { reportedKeys, blockedTags } = hidden.getState();
     const tags = [...blockedTags, ...session.installation.getState().ownTags];
-    const offered = isEnabled() && background.connection.getState().isOnline ? drawn : [];
-    const photos = offered.filter(
+    // A signal that returns may carry nothing, so only a new answer brings the photos back.
+    if (!isEnabled() || !background.connection.getState().isOnline) {
+      drawn = [];
+    }
+    const photos = drawn.filter(
       ({ key, tag }) => !reportedKeys.includes(key) && !tags.includes(tag),
     );
     setState({ photos, blockedTags });

@@ -15,6 +15,7 @@ import type { Online } from '../account/online';
 import type { ReadonlyStore } from '../recordStore';
 import { setRemoteKeys } from './remoteKeys';
 import { ShareBook } from './shareBook';
+import { createTakedowns } from './takedowns';
 import { createUploader } from './uploader';
 
 export interface SharingState {
@@ -26,6 +27,8 @@ export interface SharingState {
 export interface SharingStore extends ReadonlyStore<SharingState> {
   /** Until this has run, only the photos that are already shared are known. */
   load(): Promise<void>;
+  /** For a photo in view: loads, and if it is shared, asks the server whether it still is. */
+  check(photo: SharedPhoto): Promise<void>;
   /** Opting in shares nothing by itself. Opting out empties the queue, and leaves what is shared. */
   setOptIn(isOn: boolean): Promise<void>;
   /** False at a park of the user's own, which is private. */
@@ -49,11 +52,12 @@ export function createSharingStore(online: Online): SharingStore {
   const publish = (): void => setState(stateOf());
   const book = new ShareBook(online, publish);
   const uploader = createUploader(online, book, { onChange: publish, onGone: queueWithdrawal });
+  const takedowns = createTakedowns(online, publish);
 
   // Whatever the answer, a withdrawal stays until the server has confirmed it.
   const sendWithdrawals = background.add(async () => {
     await book.load();
-    for (const ids of chunk([...book.withdrawals], LIMITS.idsPerWithdrawal)) {
+    for (const ids of chunk([...book.withdrawals], LIMITS.idsPerRequest)) {
       await backend.withdraw(ids);
       await book.confirmWithdrawn(ids);
     }
@@ -61,22 +65,24 @@ export function createSharingStore(online: Online): SharingStore {
 
   function statusOf(photo: SharedPhoto): ShareStatus {
     const share = book.shares.get(photo.id);
-    switch (share?.state) {
-      case undefined:
-      case 'withdrawn':
-        if (idToWithdraw(photo, share)) {
-          return { state: 'shared', knownFrom: 'backup' };
-        }
-        return { state: share && book.withdrawals.has(share.uploadId) ? 'withdrawing' : 'private' };
-      case 'queued': {
-        const wait = uploader.waitOf(share);
-        return wait ? { state: 'waiting', wait } : { state: 'sending' };
-      }
-      case 'failed':
-        return { state: 'failed', failure: share.failure };
-      case 'shared':
-        return { state: 'shared' };
+    if (share?.state === 'queued') {
+      const wait = uploader.waitOf(share);
+      return wait ? { state: 'waiting', wait } : { state: 'sending' };
     }
+    if (share?.state === 'failed') {
+      return { state: 'failed', failure: share.failure };
+    }
+    const uploadId = idToWithdraw(photo, share);
+    if (!uploadId) {
+      return { state: share && book.withdrawals.has(share.uploadId) ? 'withdrawing' : 'private' };
+    }
+    const takedown = takedowns.of(uploadId);
+    if (takedown) {
+      return { state: takedown };
+    }
+    return share?.state === 'shared'
+      ? { state: 'shared' }
+      : { state: 'shared', knownFrom: 'backup' };
   }
 
   function queueWithdrawal(photos: SharedPhoto[]): Promise<void> {
@@ -121,6 +127,14 @@ export function createSharingStore(online: Online): SharingStore {
     load: () => book.load(),
     withdraw: photo => withdraw([photo]),
     withdrawalKeys: () => [...book.withdrawals].map(withdrawalKey),
+
+    async check(photo) {
+      await book.load();
+      const uploadId = idToWithdraw(photo, book.shares.get(photo.id));
+      if (uploadId && ['shared', 'hidden'].includes(statusOf(photo).state)) {
+        await takedowns.check(uploadId);
+      }
+    },
 
     async setOptIn(isOn) {
       if (isOn !== settings.getState().sharePhotosOptIn) {

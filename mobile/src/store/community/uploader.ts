@@ -13,6 +13,7 @@ import {
 import type { Account } from '../../domain/community/signIn';
 import type { Online } from '../account/online';
 import { createRecordStore } from '../recordStore';
+import { openOnce } from './openOnce';
 import { setRemoteKeys } from './remoteKeys';
 import type { ShareBook } from './shareBook';
 
@@ -39,7 +40,7 @@ export function createUploader(
 ): Uploader {
   const { backend, background, session, settings, log, photoFiles, device } = online;
   const pauses = createRecordStore(online, 'uploadPauses', pausesSchema, {});
-  let arePausesRead = false;
+  const openPauses = openOnce(pauses);
   let sending: QueuedShare | null = null;
 
   const pauseOf = (tag: string): number => pauseLeft(pauses.getState()[tag], Date.now());
@@ -108,10 +109,7 @@ export function createUploader(
     if (!account) {
       return;
     }
-    if (!arePausesRead) {
-      await pauses.open();
-      arePausesRead = true;
-    }
+    await openPauses();
     await book.load();
     const next = nextOf(account);
     if (!next) {
