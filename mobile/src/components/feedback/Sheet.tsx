@@ -74,6 +74,7 @@ export default function Sheet({
             tone="light"
             role="dialog"
             aria-modal
+            onAccessibilityEscape={handleDismiss}
             aria-label={title}
             style={[styles.sheet, { paddingBottom: insets.bottom + space.md }]}>
             <GestureDetector gesture={drag}>

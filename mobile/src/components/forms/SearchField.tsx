@@ -10,16 +10,20 @@ import Input, { type InputProps } from './Input';
 interface SearchFieldProps extends Omit<InputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
+  /** While given, an arrow that leaves the search takes the place of the magnifier. */
+  onLeave?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export default function SearchField({ style, ...props }: SearchFieldProps): ReactElement {
+export default function SearchField({ onLeave, style, ...props }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={[styles.pill, { backgroundColor: usePalette().card }, style]}>
-      <View style={styles.icon}>
-        <Icon name="magnify" size={22} color="secondary" />
-      </View>
+      {!onLeave && (
+        <View style={styles.icon}>
+          <Icon name="magnify" size={22} color="secondary" />
+        </View>
+      )}
       <Input
         role="searchbox"
         placeholder={props.label}
@@ -29,6 +33,14 @@ export default function SearchField({ style, ...props }: SearchFieldProps): Reac
         {...props}
         style={styles.input}
       />
+      {onLeave && (
+        <IconButton
+          icon="arrow-left"
+          label={t('search.leave')}
+          onPress={onLeave}
+          style={styles.leave}
+        />
+      )}
       {props.value !== '' && (
         <IconButton
           icon="close-circle"
@@ -51,5 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: 'transparent',
   },
+  leave: { position: 'absolute', left: space.xs },
   clear: { position: 'absolute', right: space.xs },
 });

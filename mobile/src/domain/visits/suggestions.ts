@@ -1,6 +1,25 @@
+import type { Places } from '../places/places';
+import { countsByAttraction } from './timeline';
 import type { MealLog, Visit } from './visit';
 
 const SUGGESTIONS = 8;
+const USUAL_RIDES = 3;
+
+/** The open attractions ridden most on other visits. Today's rides never reorder them. */
+export function usualRides(
+  visit: Visit,
+  totals: Readonly<Record<string, number>>,
+  places: Places,
+): string[] {
+  const today = countsByAttraction(visit);
+  return places
+    .attractionsOf(visit.parkId)
+    .map(({ id, closed }) => ({ id, count: closed ? 0 : (totals[id] ?? 0) - (today.get(id) ?? 0) }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count)
+    .slice(0, USUAL_RIDES)
+    .map(({ id }) => id);
+}
 
 /** The first few distinct values, so that a long history is rarely walked to its end. */
 function firstDistinct<T>(

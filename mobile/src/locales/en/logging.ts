@@ -114,7 +114,7 @@ export const logging = {
       'Its rides, meals, notes and photos go with it. Your camera roll is not touched. This can’t be undone.',
     deleted: 'Visit deleted',
   },
-  history: { title: 'History', jump: 'Go to a year' },
+  history: { title: 'History', jump: 'Go to a year', entered: 'Entered at {{time}}' },
   record: { time: 'Time', now: 'Now', saved: 'Saved', deleted: 'Deleted' },
   rideForm: {
     title: 'Log a ride',

@@ -117,7 +117,7 @@ export const logging: Translation<typeof english> = {
       'ライド、食事、メモ、写真もすべて削除され、元に戻せません。カメラロールの写真は残ります。',
     deleted: '来園の記録を削除しました',
   },
-  history: { title: '来園履歴', jump: '年を選んで移動' },
+  history: { title: '来園履歴', jump: '年を選んで移動', entered: '{{time}}入園' },
   record: { time: '時刻', now: '現在', saved: '保存しました', deleted: '削除しました' },
   rideForm: {
     title: 'ライドを記録',

@@ -18,10 +18,12 @@ import { usePalette } from '../../theme/usePalette';
 interface VisitStubProps {
   entry: VisitEntry;
   showsYear?: boolean;
+  /** False in a list of one park's visits, where the entry time heads the stub. */
+  showsPark?: boolean;
 }
 
 /** A past visit as a ticket stub. The date and park show at once, the rest when the visit is read. */
-function VisitStub({ entry, showsYear }: VisitStubProps): ReactElement {
+function VisitStub({ entry, showsYear, showsPark = true }: VisitStubProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -39,6 +41,9 @@ function VisitStub({ entry, showsYear }: VisitStubProps): ReactElement {
     );
   }
 
+  const times = visit
+    ? t('history.entered', { time: format.time(visit.entryAt, visit.timeZone) })
+    : ' ';
   const summary = visit ? describe(visit) : ' ';
   return (
     <Touchable
@@ -59,7 +64,7 @@ function VisitStub({ entry, showsYear }: VisitStubProps): ReactElement {
       <TearLine vertical notch={6} behind={palette.ground} />
       <View style={styles.texts}>
         <Text variant="strong" numberOfLines={2}>
-          {name}
+          {showsPark ? name : times}
         </Text>
         <Text variant="detail" color="secondary">
           {summary}

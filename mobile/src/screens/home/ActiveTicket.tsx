@@ -7,16 +7,17 @@ import Surface from '../../components/Surface';
 import TearLine from '../../components/TearLine';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { rideCountOf } from '../../domain/visits/timeline';
 import type { Visit } from '../../domain/visits/visit';
 import { useFormat } from '../../hooks/useFormat';
-import { useLedger, usePlaces } from '../../hooks/useLog';
+import { usePlaces } from '../../hooks/useLog';
 import { radius, space } from '../../theme/tokens';
 import QuickActions from '../visit/QuickActions';
+import DaySoFar from './DaySoFar';
 import ElapsedTime from './ElapsedTime';
+import { useActive } from './useActive';
 
 interface ActiveTicketProps {
-  visit: Visit;
+  visit: Pick<Visit, 'id' | 'parkId' | 'entryAt'>;
 }
 
 export default function ActiveTicket({ visit }: ActiveTicketProps): ReactElement {
@@ -24,12 +25,7 @@ export default function ActiveTicket({ visit }: ActiveTicketProps): ReactElement
   const format = useFormat();
   const navigation = useNavigation();
   const park = format.name(usePlaces().park(visit.parkId));
-  const number = useLedger().parks[visit.parkId]?.visits;
-  const summary = format.line(
-    t('home.since', { time: format.time(visit.entryAt, visit.timeZone) }),
-    visit.rides.length > 0 && t('units.rides', { count: rideCountOf(visit) }),
-    visit.meals.length > 0 && t('units.meals', { count: visit.meals.length }),
-  );
+  const number = useActive((_, tally) => tally.visits);
 
   return (
     <Surface tone="light" style={styles.ticket}>
@@ -46,13 +42,11 @@ export default function ActiveTicket({ visit }: ActiveTicketProps): ReactElement
         </View>
         <Text variant="headline">{park}</Text>
         <ElapsedTime since={visit.entryAt} />
-        <Text variant="detail" color="secondary">
-          {summary}
-        </Text>
+        <DaySoFar />
       </Touchable>
       <TearLine />
       <View style={styles.stub}>
-        <QuickActions visit={visit} />
+        <QuickActions visitId={visit.id} entryAt={visit.entryAt} isActive />
       </View>
     </Surface>
   );

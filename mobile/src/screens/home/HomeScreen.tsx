@@ -1,9 +1,10 @@
+import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import AdSlot from '../../components/AdSlot';
 import TabScreen from '../../components/layout/TabScreen';
-import { useActiveVisit } from '../../hooks/useLog';
 import BackupNotices from '../backup/BackupNotices';
+import Celebration from '../badges/Celebration';
 import DailyStrip from '../community/DailyStrip';
 import { useKeptMeal } from '../meal/useKeptMeal';
 import MergeOffer from '../ownEntries/MergeOffer';
@@ -14,20 +15,24 @@ import FaultNotice from './FaultNotice';
 import LevelChip from './LevelChip';
 import RecentVisits from './RecentVisits';
 import RideAgain from './RideAgain';
+import { useActive } from './useActive';
 
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const visit = useActiveVisit();
+  const visit = useActive(active => pick(active, ['id', 'parkId', 'entryAt', 'queue']));
   useKeptMeal();
   return (
-    <TabScreen title={t(visit ? 'home.today' : 'common.appName')} accessory={<LevelChip />}>
+    <TabScreen
+      title={t(visit ? 'home.today' : 'common.appName')}
+      overTitle={<Celebration />}
+      accessory={<LevelChip />}>
       <FaultNotice />
       <BackupNotices />
       {visit ? (
         <>
           <ActiveTicket visit={visit} />
-          {visit.queue && <QueueTimer visit={visit} queue={visit.queue} />}
-          <RideAgain visit={visit} />
+          {visit.queue && <QueueTimer visitId={visit.id} queue={visit.queue} />}
+          <RideAgain visitId={visit.id} />
         </>
       ) : (
         <>

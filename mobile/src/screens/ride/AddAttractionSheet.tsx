@@ -1,18 +1,14 @@
-import { GENRES } from '@hanken/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import Chip from '../../components/Chip';
-import ChipRow from '../../components/ChipRow';
 import Sheet from '../../components/feedback/Sheet';
-import Field from '../../components/forms/Field';
 import TextField from '../../components/forms/TextField';
-import { GENRE_ICONS } from '../../components/icons';
 import Text from '../../components/Text';
 import { ownAttractionInputSchema } from '../../domain/places/ownEntries';
 import { useStores } from '../../hooks/useStores';
+import GenreField from './GenreField';
 
 interface AddAttractionSheetProps {
   parkId: string;
@@ -42,20 +38,7 @@ export default function AddAttractionSheet({
       onClose={onClose}
       footer={<Button label={t('common.add')} onPress={handleAdd} />}>
       <TextField control={control} name="name" label={t('rideForm.name')} autoFocus={name === ''} />
-      <Field label={t('rideForm.genre')}>
-        <ChipRow>
-          {GENRES.map(genre => (
-            <Chip
-              key={genre}
-              role="radio"
-              icon={GENRE_ICONS[genre]}
-              label={t(`genres.${genre}`)}
-              selected={field.value === genre}
-              onPress={() => field.onChange(genre)}
-            />
-          ))}
-        </ChipRow>
-      </Field>
+      <GenreField value={field.value} onChange={field.onChange} />
       <Text variant="detail" color="secondary">
         {t('parkPicker.ownHint')}
       </Text>

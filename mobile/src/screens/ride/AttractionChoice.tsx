@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
 import { GENRE_ICONS } from '../../components/icons';
@@ -19,7 +19,7 @@ interface AttractionChoiceProps extends AttractionShortcuts {
   onChoose: (attractionId: string) => void;
 }
 
-export default function AttractionChoice({
+function AttractionChoice({
   attraction,
   count,
   onChoose,
@@ -60,3 +60,5 @@ export default function AttractionChoice({
     </ListRow>
   );
 }
+
+export default memo(AttractionChoice);

@@ -1,13 +1,16 @@
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { present } from '../../components/feedback/overlays';
 import SearchField from '../../components/forms/SearchField';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
+import { memoByIdentity } from '../../domain/memo';
 import { inPickerOrder } from '../../domain/places/pickerOrder';
+import type { Attraction } from '../../domain/places/places';
 import { createMatcher } from '../../domain/search/matcher';
-import { useLedger, usePlaces } from '../../hooks/useLog';
+import { usePlaces } from '../../hooks/useLog';
+import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
 import CommonAttractions from '../park/CommonAttractions';
 import AddAttractionSheet from './AddAttractionSheet';
@@ -21,6 +24,8 @@ interface AttractionPickerProps extends AttractionShortcuts {
   children: ReactNode;
 }
 
+const matcherOf = memoByIdentity((attractions: Attraction[]) => createMatcher(attractions));
+
 export default function AttractionPicker({
   parkId,
   chosenId,
@@ -29,28 +34,31 @@ export default function AttractionPicker({
   ...shortcuts
 }: AttractionPickerProps): ReactElement {
   const { t } = useTranslation();
+  const { log } = useStores();
   const attractions = usePlaces().attractionsOf(parkId);
   // As they were on opening, so that the list holds still while the form slides away.
-  const [counts] = useState(useLedger().parks[parkId]?.attractions ?? {});
+  const [counts] = useState(log.getState().ledger.parks[parkId]?.attractions ?? {});
   const [typed, setTyped] = useState('');
   const list = useRef<FlatList>(null);
   const query = typed.trim();
 
   const ordered = useMemo(() => inPickerOrder(attractions, counts), [attractions, counts]);
-  const matcher = useMemo(() => createMatcher(ordered), [ordered]);
   const matches = query
-    ? matcher
+    ? matcherOf(ordered)
         .search(query)
         .map(match => match.item)
         .sort((a, b) => Number(a.closed) - Number(b.closed))
     : ordered;
 
-  function handleChoose(attractionId: string): void {
-    Keyboard.dismiss();
-    onChoose(attractionId);
-    setTyped('');
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  const handleChoose = useCallback(
+    (attractionId: string): void => {
+      Keyboard.dismiss();
+      onChoose(attractionId);
+      setTyped('');
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    },
+    [onChoose],
+  );
 
   async function handleAdd(): Promise<void> {
     const id = await present<string>(close => (
@@ -80,6 +88,7 @@ export default function AttractionPicker({
             {...shortcuts}
           />
         )}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         removeClippedSubviews={false}
         contentContainerStyle={styles.list}

@@ -14,19 +14,19 @@ import { useStores } from '../../hooks/useStores';
 import { useLogRide } from './useLogRide';
 
 interface QueueTimerProps {
-  visit: Visit;
+  visitId: string;
   queue: NonNullable<Visit['queue']>;
 }
 
-export default function QueueTimer({ visit, queue }: QueueTimerProps): ReactElement {
+export default function QueueTimer({ visitId, queue }: QueueTimerProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { timeline } = useStores();
-  const logRide = useLogRide(visit);
+  const logRide = useLogRide(visitId);
   const minutes = minutesInQueue(queue, useNow(5 * SECOND));
 
   async function handleLeave(): Promise<void> {
-    showUndo(t('queue.left'), await timeline.stopWaiting(visit.id));
+    showUndo(t('queue.left'), await timeline.stopWaiting(visitId));
   }
 
   return (

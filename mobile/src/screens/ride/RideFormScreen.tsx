@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback/toast';
@@ -39,8 +39,8 @@ function RideFormScreen({ visit, params }: VisitScreenProps<'RideForm'>): ReactE
   const { t } = useTranslation();
   const { timeline } = useStores();
   const ledger = useLedger();
-  const logRide = useLogRide(visit);
-  const startWaiting = useStartWaiting(visit);
+  const logRide = useLogRide(visit.id);
+  const startWaiting = useStartWaiting(visit.id);
   const { id, stored } = useEditedRecord(visit.rides, params.rideId);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(within(visit, Date.now, rideInputSchema)),
@@ -61,16 +61,22 @@ function RideFormScreen({ visit, params }: VisitScreenProps<'RideForm'>): ReactE
     leave();
   });
 
-  async function handleQuickSave(attractionId: string): Promise<void> {
-    await logRide(plainRide(attractionId), id);
-    leave();
-  }
-
-  async function handleStartWaiting(attractionId: string): Promise<void> {
-    if (await startWaiting(attractionId)) {
+  const handleQuickSave = useCallback(
+    async (attractionId: string): Promise<void> => {
+      await logRide(plainRide(attractionId), id);
       leave();
-    }
-  }
+    },
+    [logRide, id, leave],
+  );
+
+  const handleStartWaiting = useCallback(
+    async (attractionId: string): Promise<void> => {
+      if (await startWaiting(attractionId)) {
+        leave();
+      }
+    },
+    [startWaiting, leave],
+  );
 
   // The rows' shortcuts would drop the details, so they go once there are any.
   const hasShortcuts = !stored && !hasDetails;

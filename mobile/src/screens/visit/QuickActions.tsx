@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showUndo } from '../../components/feedback/toast';
@@ -8,13 +8,15 @@ import IconDisc from '../../components/IconDisc';
 import { RECORD_ICONS } from '../../components/icons';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import type { Visit } from '../../domain/visits/visit';
+import type { Instant } from '../../domain/time';
 import { useStores } from '../../hooks/useStores';
 import { useAddPhotos } from '../photos/useAddPhotos';
 import { useGuardedEdit } from './useGuardedEdit';
 
 interface QuickActionsProps {
-  visit: Visit;
+  visitId: string;
+  entryAt: Instant;
+  isActive: boolean;
 }
 
 interface Action {
@@ -23,13 +25,12 @@ interface Action {
   onPress: () => unknown;
 }
 
-export default function QuickActions({ visit }: QuickActionsProps): ReactElement {
+function QuickActions({ visitId, entryAt, isActive }: QuickActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { visits } = useStores();
-  const visitId = visit.id;
   const addPhotos = useAddPhotos(visitId);
-  const guarded = useGuardedEdit(visit);
+  const guarded = useGuardedEdit({ entryAt });
 
   async function handleCheckOut(): Promise<void> {
     await visits.checkOut(visitId);
@@ -55,7 +56,7 @@ export default function QuickActions({ visit }: QuickActionsProps): ReactElement
       onPress: () => navigation.navigate('NoteForm', { visitId }),
     },
   ];
-  if (visit.status === 'active') {
+  if (isActive) {
     actions.push({ label: t('visit.checkOut'), icon: 'exit-run', onPress: handleCheckOut });
   }
 
@@ -72,6 +73,8 @@ export default function QuickActions({ visit }: QuickActionsProps): ReactElement
     </View>
   );
 }
+
+export default memo(QuickActions);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../components/Icon';
@@ -18,7 +19,7 @@ import PhotoGrid from '../photos/PhotoGrid';
 import { useGuardedEdit } from './useGuardedEdit';
 
 interface TimelineRowProps {
-  visit: Visit;
+  visit: Pick<Visit, 'id' | 'entryAt' | 'timeZone'>;
   item: TimelineItem;
   isFirstRide: boolean;
   isLast: boolean;
@@ -35,12 +36,7 @@ interface Content {
 
 const DISC = 36;
 
-export default function TimelineRow({
-  visit,
-  item,
-  isFirstRide,
-  isLast,
-}: TimelineRowProps): ReactElement {
+function TimelineRow({ visit, item, isFirstRide, isLast }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -129,6 +125,9 @@ export default function TimelineRow({
     </View>
   );
 }
+
+// A save builds every item anew, around records that are mostly the same.
+export default memo(TimelineRow, isEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: space.gutter },

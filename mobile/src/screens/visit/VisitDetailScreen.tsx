@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useStores } from '../../hooks/useStores';
 import { surfaces } from '../../theme/palette';
 import { space } from '../../theme/tokens';
+import Celebration from '../badges/Celebration';
 import QueueTimer from '../ride/QueueTimer';
 import LockNotice from './LockNotice';
 import QuickActions from './QuickActions';
@@ -46,7 +48,7 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
 
   return (
     <Screen>
-      <TopBar>
+      <TopBar overTitle={<Celebration />}>
         <IconButton
           icon="trash-can-outline"
           label={t('visit.delete')}
@@ -65,7 +67,7 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
           contentContainerStyle={styles.list}
           renderItem={({ item, index }) => (
             <TimelineRow
-              visit={visit}
+              visit={pick(visit, ['id', 'entryAt', 'timeZone'])}
               item={item}
               isFirstRide={firstRides.has(item.id)}
               isLast={index === items.length - 1}
@@ -81,9 +83,13 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
           }
         />
         <View style={[styles.actions, { marginBottom: insets.bottom }]}>
-          {visit.queue && <QueueTimer visit={visit} queue={visit.queue} />}
+          {visit.queue && <QueueTimer visitId={visit.id} queue={visit.queue} />}
           <LockNotice feature={lockOnVisit(visit, Date.now())} style={styles.lock} />
-          <QuickActions visit={visit} />
+          <QuickActions
+            visitId={visit.id}
+            entryAt={visit.entryAt}
+            isActive={visit.status === 'active'}
+          />
         </View>
       </Surface>
     </Screen>

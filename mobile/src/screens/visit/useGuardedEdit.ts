@@ -5,7 +5,7 @@ import { useRequirePro } from '../../hooks/usePro';
 type Action = () => unknown;
 
 /** Puts the Paywall before a way into editing a locked visit, and carries on if Pro is bought. */
-export function useGuardedEdit(visit: Visit): (edit: Action) => Action {
+export function useGuardedEdit(visit: Pick<Visit, 'entryAt'>): (edit: Action) => Action {
   const requirePro = useRequirePro();
   return edit => () => {
     const lock = lockOnVisit(visit, Date.now());
