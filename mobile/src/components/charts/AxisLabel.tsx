@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native-svg';
 import { fontFor } from '../../theme/fonts';
 import { usePalette } from '../../theme/usePalette';
+import { useAxis } from './useAxis';
 
 interface AxisLabelProps {
   text: string;
@@ -24,7 +25,7 @@ export default function AxisLabel({
       x={x}
       y={y}
       fill={fill}
-      fontSize={11}
+      fontSize={useAxis().fontSize}
       fontFamily={fontFor(text, strong)}
       textAnchor={anchor}>
       {text}

@@ -10,10 +10,10 @@ interface BarChartProps {
 }
 
 export default function BarChart({ title, bars }: BarChartProps): ReactElement {
-  const renderBar = useBarRows(bars);
+  const renderBar = useBarRows();
   return (
     <View role="list" aria-label={title}>
-      {bars.map(renderBar)}
+      {bars.map(bar => renderBar(bar, bars[0]))}
     </View>
   );
 }

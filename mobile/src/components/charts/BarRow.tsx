@@ -11,8 +11,11 @@ import Touchable from '../Touchable';
 export interface Bar {
   id: string;
   amount: number;
-  /** Called only for the bars on show, since a ranking can have thousands. */
-  describe(): { name: string; value: string; detail: string; onOpen?: () => void };
+  name: string;
+  value: string;
+  /** Shown once the bar is tapped. */
+  detail: string;
+  onOpen?: () => void;
 }
 
 interface BarRowProps {
@@ -37,7 +40,7 @@ export default function BarRow({
 }: BarRowProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { name, value, detail, onOpen } = bar.describe();
+  const { name, value, detail, onOpen } = bar;
   const percent = bar.amount > 0 ? Math.max(SHORTEST, (100 * bar.amount) / most) : 0;
   const words = (
     <Text variant="detail" color="secondary" style={styles.fill}>

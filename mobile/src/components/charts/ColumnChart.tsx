@@ -1,11 +1,11 @@
 import { maxBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { G, Rect } from 'react-native-svg';
 import { usePalette } from '../../theme/usePalette';
 import AxisLabel from './AxisLabel';
 import ChartSurface from './ChartSurface';
-import Readout, { inWords, type Reading } from './Readout';
+import Readout, { type Reading } from './Readout';
+import { useAxis } from './useAxis';
 
 interface Column extends Reading {
   tick: string;
@@ -20,10 +20,10 @@ interface ColumnChartProps {
 
 const HEIGHT = 110;
 const WIDEST = 28;
-const TICK_WIDTH = 19;
 
 export default function ColumnChart({ title, columns }: ColumnChartProps): ReactElement {
   const palette = usePalette();
+  const { fontSize, isLabelled } = useAxis();
   const [tapped, setTapped] = useState<string>();
   const tallest = maxBy(columns, column => column.amount ?? -1) ?? columns[0];
   const chosen = columns.find(column => column.tick === tapped) ?? tallest;
@@ -31,12 +31,13 @@ export default function ColumnChart({ title, columns }: ColumnChartProps): React
   return (
     <>
       <ChartSurface
-        label={inWords(
-          title,
-          columns.filter(column => column.amount !== null),
-        )}
-        onTap={(x, _, width) => setTapped(columns[Math.floor((x / width) * columns.length)]?.tick)}
-        style={styles.chart}>
+        title={title}
+        count={columns.length}
+        chosen={columns.indexOf(chosen)}
+        reading={chosen}
+        markAt={(x, _, width) => Math.floor((x / width) * columns.length)}
+        onChoose={index => setTapped(columns[index].tick)}
+        style={{ height: HEIGHT + fontSize + 9 }}>
         {width => {
           const slot = width / columns.length;
           const thickness = Math.min(WIDEST, slot * 0.68);
@@ -54,11 +55,11 @@ export default function ColumnChart({ title, columns }: ColumnChartProps): React
                   rx={Math.min(4, height / 2)}
                   fill={column === chosen ? palette.accent : color}
                 />
-                {index % Math.ceil(TICK_WIDTH / slot) === 0 && (
+                {isLabelled(index, slot) && (
                   <AxisLabel
                     text={column.tick}
                     x={middle}
-                    y={HEIGHT + 16}
+                    y={HEIGHT + fontSize + 5}
                     strong={column === chosen}
                   />
                 )}
@@ -71,7 +72,3 @@ export default function ColumnChart({ title, columns }: ColumnChartProps): React
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { height: HEIGHT + 20 },
-});

@@ -8,7 +8,7 @@ import { usePalette } from '../../theme/usePalette';
 import Text from '../Text';
 import ChartSurface from './ChartSurface';
 import { polar } from './polar';
-import Readout, { inWords, type Reading } from './Readout';
+import Readout, { type Reading } from './Readout';
 
 interface Slice extends Reading {
   amount: number;
@@ -35,15 +35,22 @@ export default function PieChart({ title, slices }: PieChartProps): ReactElement
   const amounts = slices.map(slice => slice.amount);
   const turnsBefore = (index: number): number => sum(amounts.slice(0, index)) / sum(amounts);
 
-  function handleTap(x: number, y: number): void {
+  function sliceAt(x: number, y: number): number {
     const turns = (Math.atan2(x - RADIUS, RADIUS - y) / (2 * Math.PI) + 1) % 1;
-    setTapped(slices.find((_, index) => turns <= turnsBefore(index + 1))?.name);
+    return slices.findIndex((_, index) => turns <= turnsBefore(index + 1));
   }
 
   return (
     <>
       <View style={styles.chart}>
-        <ChartSurface label={inWords(title, slices)} onTap={handleTap} style={styles.pie}>
+        <ChartSurface
+          title={title}
+          count={slices.length}
+          chosen={slices.indexOf(chosen)}
+          reading={chosen}
+          markAt={sliceAt}
+          onChoose={index => setTapped(slices[index].name)}
+          style={styles.pie}>
           {() => (
             <G
               transform={`translate(${RADIUS} ${RADIUS})`}

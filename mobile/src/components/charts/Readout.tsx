@@ -8,14 +8,10 @@ export interface Reading {
   value: string;
 }
 
-export function inWords(title: string, readings: Reading[]): string {
-  return `${title}. ${readings.map(({ name, value }) => `${name}: ${value}`).join('; ')}`;
-}
-
 /** The value of the mark that was tapped. */
 export default function Readout({ name, value }: Reading): ReactElement {
   return (
-    <View accessible role="status" aria-live="polite" style={styles.row}>
+    <View accessible role="status" style={styles.row}>
       <Text variant="detail" color="secondary">
         {name}
       </Text>

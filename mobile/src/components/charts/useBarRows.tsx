@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import BarRow, { type Bar } from './BarRow';
 
-/** Draws the bars of one ranking. The first is marked until another is tapped open. */
-export function useBarRows(ranked: readonly Bar[]): (bar: Bar) => ReactElement {
+/** Draws the bars of one ranking. The longest is marked until another is tapped open. */
+export function useBarRows(): (bar: Bar, longest: Bar) => ReactElement {
   const [openId, setOpenId] = useState<string | null>(null);
-  const open = ranked.find(bar => bar.id === openId);
-  return function renderBar(bar) {
+  return function renderBar(bar, longest) {
     return (
       <BarRow
         key={bar.id}
         bar={bar}
-        most={ranked[0].amount}
-        isMarked={bar === (open ?? ranked[0])}
-        isOpen={bar === open}
-        onPress={() => setOpenId(bar === open ? null : bar.id)}
+        most={longest.amount}
+        isMarked={bar.id === (openId ?? longest.id)}
+        isOpen={bar.id === openId}
+        onPress={() => setOpenId(bar.id === openId ? null : bar.id)}
       />
     );
   };

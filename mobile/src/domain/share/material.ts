@@ -3,11 +3,11 @@ import { BADGES, type Badge } from '../badges/badges';
 import { earnedDates, type EarnedBadge } from '../badges/earned';
 import { ALL_TIME, monthOf, within, yearOf, type Period } from '../stats/period';
 import { statsOf, type Stats, type WholeLog } from '../stats/stats';
-import type { Instant } from '../time';
+import type { Instant, LocalDate } from '../time';
 import type { Visit } from '../visits/visit';
 import { wrappedOf, type Wrapped } from '../wrapped/wrapped';
 
-export type Subject = { visitId: string } | { period: Period };
+type Subject = { visitId: string } | { period: Period };
 
 /** What every template needs, whether a visit or a period is being shared. */
 export interface Material {
@@ -38,11 +38,13 @@ export function materialOf(
   log: WholeLog,
   earned: readonly EarnedBadge[],
   subject: Subject,
+  today: LocalDate,
 ): Material | null {
   const isOfVisit = 'visitId' in subject;
   const period = isOfVisit ? ALL_TIME : subject.period;
   const visit = within(period, log.history).find(({ id }) => !isOfVisit || id === subject.visitId);
-  const wrapped = visit && wrappedOf(log, period || (isOfVisit ? monthOf : yearOf)(visit.date));
+  const wrapped =
+    visit && wrappedOf(log, period || (isOfVisit ? monthOf : yearOf)(visit.date), today);
   if (!visit || !wrapped) {
     return null;
   }

@@ -1,7 +1,11 @@
-import { countCoasterCredits } from '../progress/credits';
+import { memoByIdentity } from '../memo';
+import type { Places } from '../places/places';
+import { countCoasterCredits, type Credits } from '../progress/credits';
 import { EMPTY_LEDGER } from '../progress/ledger';
 import { compareText } from '../text';
 import type { LocalDate } from '../time';
+import type { Visit } from '../visits/visit';
+import { resumable } from './resumable';
 import type { WholeLog } from './stats';
 
 /** The log's `number`th park, coaster or ride. */
@@ -25,26 +29,33 @@ export function isMilestone({ number }: Step): boolean {
   return number === 1 || number === 10 || number === 25 || number % 50 === 0;
 }
 
-/**
- * Each first visit to a park, each first ride on a coaster and each round-numbered ride, oldest
- * first. Coasters marked "ridden before" take the first numbers, and are never new.
- */
-export function stepsOf({ history, ledger, credits, places }: WholeLog): Step[] {
-  const steps: Step[] = [];
-  /** For each park reached so far, its coasters whose first ride is still to come. */
+/** The steps so far, and the count that each kind has reached. */
+interface Journey {
+  steps: readonly Step[];
+  parks: number;
+  coasters: number;
+  total: number;
+}
+
+function addSteps(before: Journey, newestFirst: readonly Visit[], log: WholeLog): Journey {
+  const { ledger, credits, places } = log;
+  const steps = [...before.steps];
+  const reached = new Set(steps.filter(({ kind }) => kind !== 'ride').map(({ id }) => id));
+  /** For each of these visits' parks, its coasters whose first ride is still to come. */
   const awaitedAt = new Map<string, Set<string>>();
   const isAwaited = (id: string): boolean =>
-    !(id in credits) && places.attraction(id).genre === 'coaster';
-  let coasters = countCoasterCredits(EMPTY_LEDGER, credits, places);
-  let total = 0;
-  let round = nextRoundRide(0);
+    places.attraction(id).genre === 'coaster' && !(id in credits) && !reached.has(id);
+  let { parks, coasters, total } = before;
+  let round = nextRoundRide(total);
 
-  for (const { id: visitId, parkId, date, rides } of [...history].reverse()) {
+  for (const { id: visitId, parkId, date, rides } of [...newestFirst].reverse()) {
     let awaited = awaitedAt.get(parkId);
     if (!awaited) {
       awaited = new Set(Object.keys(ledger.parks[parkId]?.attractions ?? {}).filter(isAwaited));
       awaitedAt.set(parkId, awaited);
-      steps.push({ kind: 'park', number: awaitedAt.size, id: parkId, visitId, date });
+      if (!reached.has(parkId)) {
+        steps.push({ kind: 'park', number: ++parks, id: parkId, visitId, date });
+      }
     }
     const mayHaveFirst = awaited.size > 0;
     let hasFirst = false;
@@ -69,5 +80,21 @@ export function stepsOf({ history, ledger, credits, places }: WholeLog): Step[] 
     }
     total = totalAfter;
   }
-  return steps;
+  return { steps, parks, coasters, total };
+}
+
+const journeyWith = memoByIdentity((places: Places) =>
+  memoByIdentity((credits: Credits) => {
+    const coasters = countCoasterCredits(EMPTY_LEDGER, credits, places);
+    return resumable<Journey>({ steps: [], parks: 0, coasters, total: 0 });
+  }),
+);
+
+/**
+ * Each first visit to a park, each first ride on a coaster and each round-numbered ride, oldest
+ * first. Coasters marked "ridden before" take the first numbers, and are never new.
+ */
+export function stepsOf(log: WholeLog): readonly Step[] {
+  const journeyOf = journeyWith(log.places)(log.credits);
+  return journeyOf(log.history, (before, visits) => addSteps(before, visits, log)).steps;
 }

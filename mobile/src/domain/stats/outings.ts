@@ -10,18 +10,22 @@ export interface OutingStats {
   spending: { yen: number; meals: number };
 }
 
-export function outingStatsOf(newestFirst: readonly Visit[]): OutingStats {
-  const companions = new Map<string, Counted>();
-  const spending = { yen: 0, meals: 0 };
-  let visitsInCompany = 0;
-  for (const { companions: names, entryAt, meals } of newestFirst) {
+export const NO_OUTINGS: OutingStats = {
+  companions: [],
+  visitsInCompany: 0,
+  spending: { yen: 0, meals: 0 },
+};
+
+export function addOutings(before: OutingStats, newestFirst: readonly Visit[]): OutingStats {
+  const companions = new Map(before.companions.map(entry => [entry.id, entry]));
+  const spending = { ...before.spending };
+  let { visitsInCompany } = before;
+  for (let place = newestFirst.length - 1; place >= 0; place--) {
+    const { companions: names, entryAt, meals } = newestFirst[place];
     visitsInCompany += names.length > 0 ? 1 : 0;
     names.forEach((id, index) => {
-      const known = companions.get(id);
-      if (!known) {
-        companions.set(id, { id, lastAt: entryAt, count: 1 });
-      } else if (names.indexOf(id) === index) {
-        known.count += 1;
+      if (names.indexOf(id) === index) {
+        companions.set(id, { id, lastAt: entryAt, count: (companions.get(id)?.count ?? 0) + 1 });
       }
     });
     meals.forEach(({ priceYen }) => {

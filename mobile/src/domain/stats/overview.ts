@@ -1,9 +1,9 @@
 import { GENRES, type Genre } from '@hanken/contract';
-import { countBy } from 'es-toolkit';
+import { countBy, sumBy, uniqBy } from 'es-toolkit';
 import { memoByIdentity } from '../memo';
 import type { Places } from '../places/places';
 import { countCoasterCredits, type Credits } from '../progress/credits';
-import { entriesByYear, type Ledger } from '../progress/ledger';
+import { entriesByYear, type Ledger, type ParkTally } from '../progress/ledger';
 import { totalsOf } from '../progress/totals';
 import { monthOf, type Period } from './period';
 import { byCount, type Counted } from './ranking';
@@ -36,25 +36,37 @@ export function yearsVisited(entries: Ledger['entries']): Period[] {
   return Object.keys(entriesByYear(entries)).reverse();
 }
 
-function rankParks({ entries, parks }: Ledger): Overview['parks'] {
-  const ranked = new Map<string, Overview['parks'][number]>();
-  for (const { parkId: id, entryAt } of entries) {
-    if (!ranked.has(id)) {
-      ranked.set(id, { id, lastAt: entryAt, count: parks[id].visits, rides: parks[id].rides });
-    }
-  }
-  return [...ranked.values()].sort(byCount);
-}
+/** Each visited park's latest entry. */
+const latestEntries = memoByIdentity((entries: Ledger['entries']) =>
+  uniqBy(entries, entry => entry.parkId),
+);
 
-function rankGenres({ parks }: Ledger, places: Places): Overview['genres'] {
-  const rides: Partial<Record<Genre, number>> = {};
-  for (const { attractions } of Object.values(parks)) {
+/** Remembered for each park, so that a new ride looks only at its own. */
+const ridesByGenre = memoByIdentity((places: Places) =>
+  memoByIdentity(({ attractions }: ParkTally) => {
+    const rides: Partial<Record<Genre, number>> = {};
     for (const id of Object.keys(attractions)) {
       const { genre } = places.attraction(id);
       rides[genre] = (rides[genre] ?? 0) + attractions[id];
     }
-  }
-  return GENRES.map(genre => ({ genre, rides: rides[genre] ?? 0 }))
+    return rides;
+  }),
+);
+
+function rankParks({ entries, parks }: Ledger): Overview['parks'] {
+  return latestEntries(entries)
+    .map(({ parkId: id, entryAt }) => ({
+      id,
+      lastAt: entryAt,
+      count: parks[id].visits,
+      rides: parks[id].rides,
+    }))
+    .sort(byCount);
+}
+
+function rankGenres(tallies: ParkTally[], places: Places): Overview['genres'] {
+  const byPark = tallies.map(ridesByGenre(places));
+  return GENRES.map(genre => ({ genre, rides: sumBy(byPark, rides => rides[genre] ?? 0) }))
     .filter(slice => slice.rides > 0)
     .sort((a, b) => b.rides - a.rides);
 }
@@ -68,6 +80,6 @@ export function overviewOf(ledger: Ledger, credits: Credits, places: Places): Ov
     meals,
     coasters: countCoasterCredits(ledger, credits, places),
     parks: rankParks(ledger),
-    genres: rankGenres(ledger, places),
+    genres: rankGenres(Object.values(ledger.parks), places),
   };
 }

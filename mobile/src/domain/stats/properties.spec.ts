@@ -1,6 +1,6 @@
 import { sumBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
-import { arbitraryLog, places } from '../../../../test/support/statsLogs';
+import { arbitraryLog, places, wholeLog } from '../../../../test/support/statsLogs';
 import { referenceStats } from '../../../../test/support/statsReference';
 import catalog from '../../../assets/catalog.json';
 import { measure } from '../badges/measure';
@@ -11,18 +11,35 @@ import { daysByMonth, overviewOf, yearsVisited } from './overview';
 import { ALL_TIME, monthOf, monthsOf, periodBefore, yearOf } from './period';
 import { figuresOf, statsOf } from './stats';
 
+const TODAY = '2027-01-09';
 const forAnyLog = check => fc.assert(fc.property(arbitraryLog, check), { seed: 6, numRuns: 80 });
 const periodsOf = log => uniq(log.history.flatMap(({ date }) => [yearOf(date), monthOf(date)]));
 
+function expectReferenceFigures(log, period) {
+  const stats = statsOf(log, period);
+  expect({
+    ...stats,
+    genres: new Set(stats.genres),
+    milestones: new Set(stats.milestones),
+  }).toEqual(referenceStats(log.history, log.credits, places, period));
+}
+
 test('every figure of every period equals the plain reference', () => {
-  forAnyLog(log => {
-    for (const period of [ALL_TIME, '1999', ...periodsOf(log)]) {
-      const stats = statsOf(log, period);
-      expect({
-        ...stats,
-        genres: new Set(stats.genres),
-        milestones: new Set(stats.milestones),
-      }).toEqual(referenceStats(log.history, log.credits, places, period));
+  forAnyLog(log =>
+    [ALL_TIME, '1999', ...periodsOf(log)].forEach(period => expectReferenceFigures(log, period)),
+  );
+});
+
+test('what is remembered never outlives a check-in, an edit or a deletion', () => {
+  forAnyLog(({ history, credits }) => {
+    const check = visits => expectReferenceFigures(wholeLog(visits, credits), ALL_TIME);
+    history.forEach((_, index) => check(history.slice(-1 - index)));
+    for (const visit of uniq([...history.slice(0, 2), ...history.slice(-1)])) {
+      const others = history.filter(other => other !== visit);
+      check([...others, { ...visit, rides: visit.rides.slice(1), companions: [], meals: [] }]);
+      check(history);
+      check(others);
+      check(history);
     }
   });
 });
@@ -57,8 +74,8 @@ test('Stats, its heat map, Wrapped and the cards agree on every period', () => {
       const {
         stats: told,
         before: { period: earlier, ...before },
-      } = wrappedOf(log, period);
-      const card = materialOf(log, [], { period });
+      } = wrappedOf(log, period, TODAY);
+      const card = materialOf(log, [], { period }, TODAY);
       const cells = Object.entries(daysByMonth(log.ledger.entries));
       expect(told).toEqual(stats);
       expect(earlier).toBe(periodBefore(period));
@@ -84,7 +101,9 @@ test('all time agrees with the figures shown before the log is read, the badges 
     for (const visit of log.history) {
       const { rides, waited } = figuresOf([visit], places);
       expect([rides, waited.minutes]).toEqual([rideCountOf(visit), minutesWaited(visit) ?? 0]);
-      expect(materialOf(log, [], { visitId: visit.id }).coasters).toHaveLength(stats.coasters);
+      expect(materialOf(log, [], { visitId: visit.id }, TODAY).coasters).toHaveLength(
+        stats.coasters,
+      );
     }
   });
 });

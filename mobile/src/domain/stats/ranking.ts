@@ -10,10 +10,14 @@ export interface Counted extends Rankable {
   count: number;
 }
 
-/** The highest first. Ties go to the most recent, then to the id. */
-export function byScore<T extends Rankable>(score: (entry: T) => number): (a: T, b: T) => number {
-  return (a, b) =>
-    score(b) - score(a) || compareText(b.lastAt, a.lastAt) || compareText(a.id, b.id);
+/** Settles a tie: the most recent comes first, and then the lowest id. */
+export function byRecency(a: Rankable, b: Rankable): number {
+  if (a.lastAt === b.lastAt) {
+    return compareText(a.id, b.id);
+  }
+  return a.lastAt > b.lastAt ? -1 : 1;
 }
 
-export const byCount = byScore<Counted>(entry => entry.count);
+export function byCount(a: Counted, b: Counted): number {
+  return b.count - a.count || byRecency(a, b);
+}

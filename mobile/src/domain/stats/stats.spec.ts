@@ -1,5 +1,13 @@
+import { launch } from '../../../../test/support/app';
 import { places, riddenBefore, wholeLog } from '../../../../test/support/statsLogs';
-import { aVisit, DISNEYSEA, FUJI_Q, FUJIYAMA, TAKABISHA } from '../../../../test/support/visits';
+import {
+  aVisit,
+  DISNEYSEA,
+  FUJI_Q,
+  FUJIYAMA,
+  seed,
+  TAKABISHA,
+} from '../../../../test/support/visits';
 import { hourReaderFor } from './parkClock';
 import { ALL_TIME, periodBefore } from './period';
 import { averageWait } from './rides';
@@ -77,6 +85,51 @@ describe('"ridden before"', () => {
       id: FUJIYAMA,
       date: '2026-05-02',
     });
+  });
+});
+
+test('the user’s own entries count like any other, and once when merged', async () => {
+  const app = await launch();
+  const parkId = await app.catalog.addPark('Fujikyu');
+  const own = await app.catalog.addAttraction(parkId, { name: 'フジヤマ', genre: 'coaster' });
+  await seed(app, [
+    aVisit('2025-05-02T09:00+09:00', { parkId, rides: [{ attractionId: own, waitMin: 10 }] }),
+    aVisit(MORNING, { rides: [{ waitMin: 30 }] }),
+  ]);
+  const shown = () =>
+    statsOf(
+      {
+        history: app.log.history(),
+        ledger: app.log.getState().ledger,
+        credits: app.credits.getState(),
+        places: app.catalog.getState().places,
+      },
+      ALL_TIME,
+    );
+  expect(shown()).toMatchObject({
+    coasters: 2,
+    parks: [{ id: FUJI_Q }, { id: parkId }],
+    genres: [{ genre: 'coaster', rides: 2 }],
+    distance: { rides: 1 },
+  });
+
+  await app.ownEntries.merge(parkId, FUJI_Q);
+  expect(shown()).toMatchObject({
+    coasters: 1,
+    parks: [{ id: FUJI_Q, count: 2 }],
+    attractions: [{ id: FUJIYAMA, count: 2, minutes: 40 }],
+    newCoasters: [{ id: FUJIYAMA, date: '2025-05-02' }],
+    distance: { rides: 2 },
+  });
+});
+
+test('records whose ids the catalog lacks still count, under "other"', () => {
+  const stats = allTime([aVisit(MORNING, { parkId: 'new-land', rides: ['new-land.comet'] })]);
+  expect(stats).toMatchObject({
+    parks: [{ id: 'new-land', count: 1 }],
+    attractions: [{ id: 'new-land.comet', count: 1 }],
+    genres: [{ genre: 'other', rides: 1 }],
+    records: { speedKmh: null },
   });
 });
 

@@ -1,5 +1,5 @@
 import type { Places } from '../places/places';
-import { byScore, type Counted, type Rankable } from './ranking';
+import { byRecency, type Counted, type Rankable } from './ranking';
 
 export const MEASURES = ['speedKmh', 'heightM', 'lengthM'] as const;
 export type Measure = (typeof MEASURES)[number];
@@ -13,22 +13,23 @@ export interface Thrills {
   records: Record<Measure, Holder | null>;
 }
 
-const byValue = byScore<Holder>(holder => holder.value);
-
 export function thrillsOf(ridden: readonly Counted[], places: Places): Thrills {
   const distance = { metres: 0, rides: 0 };
   const records: Thrills['records'] = { speedKmh: null, heightM: null, lengthM: null };
-  for (const { id, lastAt, count } of ridden) {
+  for (const entry of ridden) {
+    const { id, lastAt, count } = entry;
     const attraction = places.attraction(id);
     if (attraction.lengthM !== null) {
       distance.metres += attraction.lengthM * count;
       distance.rides += count;
     }
-    for (const measure of MEASURES) {
-      const value = attraction[measure];
-      const holder = records[measure];
-      if (value !== null && (!holder || byValue({ id, lastAt, value }, holder) < 0)) {
-        records[measure] = { id, lastAt, value };
+    for (let index = 0; index < MEASURES.length; index++) {
+      const value = attraction[MEASURES[index]];
+      if (value !== null) {
+        const holder = records[MEASURES[index]];
+        if (!holder || (holder.value - value || byRecency(entry, holder)) < 0) {
+          records[MEASURES[index]] = { id, lastAt, value };
+        }
       }
     }
   }

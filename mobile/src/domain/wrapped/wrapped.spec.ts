@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
-import { wholeLog } from '../../../../test/support/statsLogs';
-import { aVisit } from '../../../../test/support/visits';
+import { riddenBefore, wholeLog } from '../../../../test/support/statsLogs';
+import { aVisit, FUJIYAMA } from '../../../../test/support/visits';
 import { wrappedOf } from './wrapped';
 
 const on = (date: string, fields = {}) => aVisit(`${date}T09:00+09:00`, fields);
 const photos = (name: string, count: number) => range(count).map(index => ({ id: name + index }));
-const may = visits => wrappedOf(wholeLog(visits), '2026-05');
+const may = (visits, today = '2026-06-01') => wrappedOf(wholeLog(visits), '2026-05', today);
 
 test('a period with no visit has no story', () => {
   expect(may([on('2026-04-30')])).toBeNull();
@@ -28,6 +28,20 @@ test('a full month has every page', () => {
   expect(may([on('2026-04-30'), full]).pages.join(' ')).toBe(
     'totals topPark topRide longestWait companions firsts photos comparison finale',
   );
+});
+
+test('a month is not said to fall short of the last until it is over', () => {
+  const behind = [on('2026-04-29'), on('2026-04-30'), on('2026-05-01')];
+  expect(may(behind, '2026-05-02').pages).not.toContain('comparison');
+  expect(may([...behind, on('2026-05-02')], '2026-05-02').pages).toContain('comparison');
+  expect(may(behind, '2026-06-01').pages).toContain('comparison');
+});
+
+test('"ridden before" is no part of a story', () => {
+  const log = wholeLog([on('2026-05-02')], riddenBefore(FUJIYAMA));
+  const { stats, pages } = wrappedOf(log, '2026', '2027-01-01');
+  expect(stats).toMatchObject({ coasters: 0, rides: 0, newCoasters: [] });
+  expect(pages).not.toContain('topRide');
 });
 
 test('the collage takes from every visit before it takes more from one', () => {

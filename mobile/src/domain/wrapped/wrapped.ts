@@ -1,9 +1,10 @@
 import { compact, zip } from 'es-toolkit';
 import { periodBefore, within, type Period } from '../stats/period';
 import { figuresOf, statsOf, type Figures, type Stats, type WholeLog } from '../stats/stats';
+import type { LocalDate } from '../time';
 import type { Photo, Visit } from '../visits/visit';
 
-export const COLLAGE_SIZE = 5;
+const COLLAGE_SIZE = 5;
 
 export type PageName =
   | 'totals'
@@ -40,7 +41,7 @@ function collageOf(newestFirst: readonly Visit[]): Wrapped['collage'] {
 }
 
 /** The story of a month or a year. Null when it has no visit. */
-export function wrappedOf(log: WholeLog, period: Period): Wrapped | null {
+export function wrappedOf(log: WholeLog, period: Period, today: LocalDate): Wrapped | null {
   const visits = within(period, log.history);
   if (visits.length === 0) {
     return null;
@@ -49,6 +50,9 @@ export function wrappedOf(log: WholeLog, period: Period): Wrapped | null {
   const earlier = periodBefore(period);
   const before = { ...figuresOf(within(earlier, log.history), log.places), period: earlier };
   const collage = collageOf(visits);
+  // A period that is still running has not fallen short of the last one yet.
+  const isComparable =
+    before.visits > 0 && (stats.days >= before.days || !today.startsWith(period));
   const pages = compact<PageName | false>([
     'totals',
     'topPark',
@@ -57,7 +61,7 @@ export function wrappedOf(log: WholeLog, period: Period): Wrapped | null {
     stats.companions.length > 0 && 'companions',
     stats.newParks.length + stats.newCoasters.length > 0 && 'firsts',
     collage.length > 0 && 'photos',
-    before.visits > 0 && 'comparison',
+    isComparable && 'comparison',
     'finale',
   ]);
   const photoCount = visits.flatMap(visit => visit.photos).length;

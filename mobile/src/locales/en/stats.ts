@@ -4,6 +4,7 @@ export const stats = {
   stats: {
     period: 'Period',
     allTime: 'All time',
+    year: 'Year',
     yearOrMonth: 'A year or a month',
     wholeYear: 'All of {{year}}',
     days: 'Days visited',

@@ -7,6 +7,7 @@ export const stats: Translation<typeof english> = {
   stats: {
     period: '期間',
     allTime: '全期間',
+    year: '年',
     yearOrMonth: '年・月で選ぶ',
     wholeYear: '{{year}}年すべて',
     days: '来園日数',

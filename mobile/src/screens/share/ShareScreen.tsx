@@ -8,16 +8,18 @@ import Spinner from '../../components/Spinner';
 import { materialOf } from '../../domain/share/material';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/params';
-import { useWholeLog } from '../stats/useStats';
+import { useWholeLog } from '../stats/useWholeLog';
+import { useToday } from '../wrapped/useToday';
 import CardStudio from './CardStudio';
 
 export default function ShareScreen({ route: { params } }: ScreenProps<'Share'>): ReactElement {
   const { t } = useTranslation();
   const log = useWholeLog();
   const { earnedBadges } = useStore(useStores().badges);
+  const today = useToday();
   const material = useMemo(
-    () => log && materialOf(log, earnedBadges, params),
-    [log, earnedBadges, params],
+    () => log && materialOf(log, earnedBadges, params, today),
+    [log, earnedBadges, params, today],
   );
   if (material) {
     return <CardStudio material={material} page={'page' in params ? params.page : undefined} />;

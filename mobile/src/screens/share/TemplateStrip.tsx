@@ -6,6 +6,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { radius, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
+import Deferred from '../stats/Deferred';
 import { DEFAULT_OPTIONS, type CardOptions, type CardProps } from './cards/card';
 import { WIDTH } from './poster/frame';
 import PosterFrame from './poster/PosterFrame';
@@ -32,7 +33,9 @@ export default function TemplateStrip({
         template,
         picture: (
           <PosterFrame format="square" width={SIDE} pixels={WIDTH} cornerRadius={radius.tag}>
-            <template.Card material={material} options={options} index={0} />
+            <Deferred>
+              <template.Card material={material} options={options} index={0} />
+            </Deferred>
           </PosterFrame>
         ),
       })),

@@ -22,6 +22,7 @@ const material = materialOf(
   wholeLog([visit, aVisit('2026-04-02T09:00+09:00')]),
   [{ badgeId: 'firstStub', earnedAt: visit.entryAt }],
   { visitId: visit.id },
+  visit.date,
 );
 
 describe.each(['story', 'square'])('on a phone with two pixels to a point, a %s', format => {

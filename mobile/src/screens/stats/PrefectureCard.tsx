@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import ChartSurface from '../../components/charts/ChartSurface';
 import { MAP_SIDE, prefectureAt, PREFECTURES } from '../../components/charts/prefectures';
 import PrefectureShapes, { strengthOf } from '../../components/charts/PrefectureShapes';
-import { inWords } from '../../components/charts/Readout';
 import Text from '../../components/Text';
 import { completionByPrefecture, completionOf } from '../../domain/progress/completion';
 import type { Ledger } from '../../domain/progress/ledger';
@@ -32,7 +31,10 @@ export default function PrefectureCard({ ledger, note }: PrefectureCardProps): R
   const progress = completionByPrefecture(parks, ledger.parks);
   const visited = Object.keys(progress).filter(code => progress[code].visited > 0);
   const scope = tapped ?? maxBy(visited, code => progress[code].visited) ?? TOKYO;
-  const readings = visited.map(code => ({ name: nameOf(code), value: fractionOf(progress[code]) }));
+  const reading = {
+    name: nameOf(scope),
+    value: fractionOf(completionOf(parks, ledger.parks, scope)),
+  };
   const legend = [
     { label: t('completion.all'), look: { backgroundColor: accent } },
     { label: t('completion.some'), look: { backgroundColor: accent, opacity: strengthOf(0.5) } },
@@ -46,10 +48,12 @@ export default function PrefectureCard({ ledger, note }: PrefectureCardProps): R
       note={note}>
       <View>
         <ChartSurface
-          label={inWords(t('completion.map'), readings)}
-          onTap={(x, y, side) =>
-            setTapped(prefectureAt((x * MAP_SIDE) / side, (y * MAP_SIDE) / side))
-          }
+          title={t('completion.map')}
+          count={PREFECTURES.length}
+          chosen={PREFECTURES.findIndex(({ code }) => code === scope)}
+          reading={reading}
+          markAt={(x, y, side) => prefectureAt((x * MAP_SIDE) / side, (y * MAP_SIDE) / side)}
+          onChoose={index => setTapped(PREFECTURES[index].code)}
           style={styles.map}>
           {side => (
             <PrefectureShapes
@@ -72,8 +76,8 @@ export default function PrefectureCard({ ledger, note }: PrefectureCardProps): R
         </View>
       </View>
       <CardLink
-        label={nameOf(scope)}
-        figure={fractionOf(completionOf(parks, ledger.parks, scope))}
+        label={reading.name}
+        figure={reading.value}
         onPress={() => navigation.navigate('RemainingParks', { scope })}
       />
     </StatCard>

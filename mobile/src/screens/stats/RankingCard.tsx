@@ -20,18 +20,22 @@ export default function RankingCard({ name, stats, period }: RankingCardProps): 
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const bars = useRanking(name, stats);
+  const { entries, barAt } = useRanking(name, stats);
   const title = t(`statCards.${name}.title`);
-  if (bars.length === 0) {
+  if (entries.length === 0) {
     return <StatCard title={title} note={t(`statCards.${name}.empty`)} />;
   }
   return (
     <StatCard title={title}>
-      <BarChart title={title} bars={bars.slice(0, SHOWN)} />
-      {bars.length > SHOWN && (
+      <BarChart
+        key={period}
+        title={title}
+        bars={entries.slice(0, SHOWN).map((_, index) => barAt(index))}
+      />
+      {entries.length > SHOWN && (
         <CardLink
           label={t('stats.showAll')}
-          figure={format.number(bars.length)}
+          figure={format.number(entries.length)}
           onPress={() => navigation.navigate('Ranking', { name, period })}
         />
       )}

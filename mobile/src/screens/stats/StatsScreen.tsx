@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AdSlot from '../../components/AdSlot';
@@ -12,13 +12,16 @@ import IconButton from '../../components/IconButton';
 import Section from '../../components/layout/Section';
 import TabScreen from '../../components/layout/TabScreen';
 import Spinner from '../../components/Spinner';
+import { overviewOf } from '../../domain/stats/overview';
 import { ALL_TIME, hasAnyIn, type Period } from '../../domain/stats/period';
+import { overviewIn } from '../../domain/stats/stats';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsPro } from '../../hooks/usePro';
 import { UNKNOWN } from '../../locales/format';
 import { space } from '../../theme/tokens';
 import WrappedBanner from '../wrapped/WrappedBanner';
 import CompletionCard from './CompletionCard';
+import Deferred from './Deferred';
 import GenreCard from './GenreCard';
 import PeriodSheet from './PeriodSheet';
 import PrefectureCard from './PrefectureCard';
@@ -26,7 +29,7 @@ import LockedStats from './pro/LockedStats';
 import ProStats from './pro/ProStats';
 import RankingCard from './RankingCard';
 import { usePeriodName } from './usePeriodName';
-import { useStats } from './useStats';
+import { useSummary, useWholeLog } from './useWholeLog';
 
 const FIGURES = ['days', 'rides', 'coasters'] as const;
 
@@ -36,8 +39,14 @@ export default function StatsScreen(): ReactElement {
   const navigation = useNavigation();
   const periodName = usePeriodName();
   const isPro = useIsPro();
+  const { ledger, credits, places } = useSummary();
+  const log = useWholeLog();
   const [period, setPeriod] = useState<Period>(ALL_TIME);
-  const { ledger, overview, stats } = useStats(period);
+  const overview = useMemo(
+    () =>
+      period === ALL_TIME ? overviewOf(ledger, credits, places) : log && overviewIn(log, period),
+    [ledger, credits, places, log, period],
+  );
   const hasVisits = hasAnyIn(period, ledger.entries);
   const ofAllTime = period === ALL_TIME ? undefined : t('stats.allTime');
 
@@ -94,21 +103,24 @@ export default function StatsScreen(): ReactElement {
         <>
           <RankingCard name="parks" stats={overview} period={period} />
           <GenreCard genres={overview.genres} />
+        </>
+      )}
+      <Deferred>
+        {hasVisits && (
           <WrappedBanner
             period={period}
             onPress={() => navigation.navigate('Wrapped', { period })}
           />
-        </>
-      )}
-      <PrefectureCard ledger={ledger} note={ofAllTime} />
-      {hasVisits && (
-        <Section title={t('stats.advanced')}>
-          {!isPro && <LockedStats />}
-          {isPro &&
-            (stats ? <ProStats stats={stats} ledger={ledger} period={period} /> : <Spinner />)}
-        </Section>
-      )}
-      <AdSlot />
+        )}
+        <PrefectureCard ledger={ledger} note={ofAllTime} />
+        {hasVisits && (
+          <Section title={t('stats.advanced')}>
+            {!isPro && <LockedStats />}
+            {isPro && (log ? <ProStats log={log} period={period} /> : <Spinner />)}
+          </Section>
+        )}
+        <AdSlot />
+      </Deferred>
     </TabScreen>
   );
 }

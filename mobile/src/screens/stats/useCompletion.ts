@@ -20,7 +20,10 @@ export function useCompletion(): CompletionTools {
     parks: useStore(useStores().catalog, state => state.catalog.parks),
     nameOf: scope =>
       scope === WORLD ? t('completion.world') : format.region({ country: scope, region: '' }),
-    fractionOf: completion =>
-      `${completion.visited} / ${completion.total} · ${percentOf(completion)}%`,
+    fractionOf(completion) {
+      const { visited, total } = completion;
+      const percent = percentOf(completion);
+      return `${visited} / ${total} · ${visited > 0 && percent === 0 ? '<1' : percent}%`;
+    },
   };
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Bar } from '../../components/charts/BarRow';
 import type { Overview } from '../../domain/stats/overview';
 import type { Counted, Rankable } from '../../domain/stats/ranking';
-import { averageWait, type Waits } from '../../domain/stats/rides';
+import { averageWait } from '../../domain/stats/rides';
+import type { Waits } from '../../domain/stats/rideSums';
 import { shareOf } from '../../domain/stats/shares';
 import type { Stats } from '../../domain/stats/stats';
 import { useFormat } from '../../hooks/useFormat';
@@ -12,8 +13,14 @@ import { usePlaces } from '../../hooks/useLog';
 export type RankingName =
   'parks' | 'attractions' | 'waitsByPark' | 'waitsByAttraction' | 'companions';
 
-/** Only the parks are ranked before the visits are read. */
+/** An overview ranks the parks alone. */
 export type Ranked = Overview & Partial<Stats>;
+
+/** A ranking can have thousands of bars, so only those on show are put into words. */
+interface Ranking {
+  entries: readonly Rankable[];
+  barAt(index: number): Bar;
+}
 
 interface Subject {
   name: string;
@@ -21,7 +28,9 @@ interface Subject {
   onOpen?: () => void;
 }
 
-export function useRanking(name: RankingName, stats: Ranked | null): Bar[] {
+type Figures = Pick<Bar, 'amount' | 'value' | 'detail'>;
+
+export function useRanking(name: RankingName, stats: Ranked): Ranking {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -37,36 +46,36 @@ export function useRanking(name: RankingName, stats: Ranked | null): Bar[] {
     onOpen: () => navigation.navigate('AttractionDetail', { attractionId }),
   });
 
-  const barOf = (
-    id: string,
-    amount: number,
+  const rankingOf = <T extends Rankable>(
+    entries: readonly T[],
     subjectOf: (id: string) => Subject,
-    words: () => [value: string, detail: string],
-  ): Bar => ({
-    id,
-    amount,
-    describe() {
+    figuresOf: (entry: T) => Figures,
+  ): Ranking => ({
+    entries,
+    barAt(index) {
+      const { id } = entries[index];
       const { where, ...subject } = subjectOf(id);
-      const [value, detail] = words();
-      return { ...subject, value, detail: format.line(where, detail) };
+      const figures = figuresOf(entries[index]);
+      return { id, ...subject, ...figures, detail: format.line(where, figures.detail) };
     },
   });
-  const counted = ({ id, count }: Counted, subjectOf: typeof park, detail: () => string): Bar =>
-    barOf(id, count, subjectOf, () => [format.number(count), detail()]);
-  const waited = (entry: Rankable & Waits, subjectOf: typeof park): Bar =>
-    barOf(entry.id, averageWait(entry), subjectOf, () => [
-      t('units.minutes', { minutes: format.number(averageWait(entry)) }),
-      t('stats.waitCount', { count: entry.waits }),
-    ]);
+  const counted = ({ count }: Counted, detail: string): Figures => ({
+    amount: count,
+    value: format.number(count),
+    detail,
+  });
+  const waited = (entry: Waits): Figures => ({
+    amount: averageWait(entry),
+    value: t('units.minutes', { minutes: format.number(averageWait(entry)) }),
+    detail: t('stats.waitCount', { count: entry.waits }),
+  });
 
-  if (!stats) {
-    return [];
-  }
   const { attractions = [], waitsByPark = [], waitsByAttraction = [], companions = [] } = stats;
   switch (name) {
     case 'parks':
-      return stats.parks.map(entry =>
-        counted(entry, park, () =>
+      return rankingOf(stats.parks, park, entry =>
+        counted(
+          entry,
           format.line(
             t('units.visits', { count: entry.count }),
             t('units.rides', { count: entry.rides }),
@@ -74,20 +83,19 @@ export function useRanking(name: RankingName, stats: Ranked | null): Bar[] {
         ),
       );
     case 'attractions':
-      return attractions.map(entry =>
-        counted(entry, attraction, () => t('units.rides', { count: entry.count })),
+      return rankingOf(attractions, attraction, entry =>
+        counted(entry, t('units.rides', { count: entry.count })),
       );
     case 'waitsByPark':
-      return waitsByPark.map(entry => waited(entry, park));
+      return rankingOf(waitsByPark, park, waited);
     case 'waitsByAttraction':
-      return waitsByAttraction.map(entry => waited(entry, attraction));
+      return rankingOf(waitsByAttraction, attraction, waited);
     case 'companions':
-      return companions.map(entry =>
-        counted(
-          entry,
-          id => ({ name: id }),
-          () => t('stats.shareOfVisits', { share: shareOf(entry.count, stats.visits) }),
-        ),
+      return rankingOf(
+        companions,
+        id => ({ name: id }),
+        entry =>
+          counted(entry, t('stats.shareOfVisits', { share: shareOf(entry.count, stats.visits) })),
       );
   }
 }

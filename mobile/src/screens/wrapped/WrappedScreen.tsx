@@ -4,15 +4,20 @@ import TopBar from '../../components/layout/TopBar';
 import Spinner from '../../components/Spinner';
 import { wrappedOf } from '../../domain/wrapped/wrapped';
 import type { ScreenProps } from '../../navigation/params';
-import { useWholeLog } from '../stats/useStats';
+import { useWholeLog } from '../stats/useWholeLog';
 import StoryPlayer from './StoryPlayer';
+import { useToday } from './useToday';
 import WrappedChooser from './WrappedChooser';
 
 /** Plays the route's period. With none, or one with no visit, it offers those that have some. */
 export default function WrappedScreen({ route }: ScreenProps<'Wrapped'>): ReactElement {
   const { period } = route.params;
   const log = useWholeLog();
-  const wrapped = useMemo(() => (log && period ? wrappedOf(log, period) : null), [log, period]);
+  const today = useToday();
+  const wrapped = useMemo(
+    () => (log && period ? wrappedOf(log, period, today) : null),
+    [log, period, today],
+  );
   if (period && !log) {
     return (
       <Screen>

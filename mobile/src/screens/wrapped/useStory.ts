@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { clamp } from 'es-toolkit';
+import { clamp, noop } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import {
   cancelAnimation,
@@ -26,9 +26,9 @@ export interface Story {
   setHeld(held: boolean): void;
 }
 
-/** Turns the pages by itself and rests on the last. Where motion is reduced, it starts paused. */
+/** Turns the pages by itself and rests on the last. With reduced motion or a screen reader it waits. */
 export function useStory(pageCount: number): Story {
-  const { lifecycle } = useStores().device;
+  const { lifecycle, isScreenReaderOn } = useStores().device;
   const [page, setPage] = useState(0);
   const [isPaused, setPaused] = useState(useReducedMotion());
   const [isHeld, setHeld] = useState(false);
@@ -38,6 +38,10 @@ export function useStory(pageCount: number): Story {
   const watched = useRef({ page, ms: 0 });
 
   useEffect(() => lifecycle.subscribe(setInFront), [lifecycle]);
+
+  useEffect(() => {
+    isScreenReaderOn().then(isOn => isOn && setPaused(true), noop);
+  }, [isScreenReaderOn]);
 
   useEffect(() => {
     const ms = watched.current.page === page ? watched.current.ms : 0;

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
-import { outingStatsOf } from '../../../domain/stats/outings';
+import { addOutings, NO_OUTINGS } from '../../../domain/stats/outings';
 import { minutesInPark, minutesWaited, rideCountOf } from '../../../domain/visits/timeline';
 import { useFormat } from '../../../hooks/useFormat';
 import { PAPER, SCHEMES } from '../../../theme/artwork';
@@ -38,7 +38,7 @@ export default function ReceiptCard({ material: { visit }, options }: CardProps)
   const { height, isSquare } = useFrame();
   const { title, kicker, subtitle, rides } = useSummaries().ofVisit(visit);
   const scheme = recolored(SCHEMES.green, options);
-  const { spending } = outingStatsOf([visit]);
+  const { spending } = addOutings(NO_OUTINGS, [visit]);
   const [waited, stayed] = [minutesWaited(visit), minutesInPark(visit)];
   const shown = pick(8, 3);
   const items = compact([

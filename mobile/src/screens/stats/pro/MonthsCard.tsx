@@ -28,10 +28,7 @@ export default function MonthsCard({ ledger, period }: MonthsCardProps): ReactEl
   );
   const rows = years.slice(0, shown).map(year => ({
     label: year,
-    cells: monthsOf(year).map(id => {
-      const amount = days[id] ?? 0;
-      return { id, amount, name: periodName(id), value: t('stats.dayCount', { count: amount }) };
-    }),
+    cells: monthsOf(year).map(id => ({ id, amount: days[id] ?? 0 })),
   }));
   const inPeriod = rows.flatMap(row => row.cells).filter(cell => cell.id.startsWith(period));
   const title = t('statCards.months.title');
@@ -43,7 +40,11 @@ export default function MonthsCard({ ledger, period }: MonthsCardProps): ReactEl
         title={title}
         ticks={TICKS}
         rows={rows}
-        initialId={maxBy(inPeriod, cell => cell.amount)?.id}
+        initial={maxBy(inPeriod, cell => cell.amount) ?? inPeriod[0]}
+        readingOf={({ id, amount }) => ({
+          name: periodName(id),
+          value: t('stats.dayCount', { count: amount }),
+        })}
       />
       {years.length > shown && (
         <CardLink

@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ledger } from '../../../domain/progress/ledger';
 import type { Period } from '../../../domain/stats/period';
-import type { Stats } from '../../../domain/stats/stats';
+import { statsOf, type WholeLog } from '../../../domain/stats/stats';
 import { useFormat } from '../../../hooks/useFormat';
 import RankingCard from '../RankingCard';
 import MilestonesCard from './MilestonesCard';
@@ -13,19 +12,19 @@ import TotalCard from './TotalCard';
 import WaitsCard from './WaitsCard';
 
 interface ProStatsProps {
-  stats: Stats;
-  ledger: Ledger;
+  log: WholeLog;
   period: Period;
 }
 
-export default function ProStats({ stats, ledger, period }: ProStatsProps): ReactElement {
+export default function ProStats({ log, period }: ProStatsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const stats = useMemo(() => statsOf(log, period), [log, period]);
   const { distance, spending } = stats;
   return (
     <>
       <RankingCard name="attractions" stats={stats} period={period} />
-      <MonthsCard ledger={ledger} period={period} />
+      <MonthsCard ledger={log.ledger} period={period} />
       <WaitsCard stats={stats} />
       {stats.waited.waits > 0 && (
         <>

@@ -19,11 +19,9 @@ export default function SeatsCard({ stats }: { stats: Stats }): ReactElement {
     .map(([id, count]) => ({
       id,
       amount: count,
-      describe: () => ({
-        name: isSeat(id) ? t(`seats.${id}`) : t('statCards.seats.other'),
-        value: shareOf(count, known),
-        detail: t('units.rides', { count }),
-      }),
+      name: isSeat(id) ? t(`seats.${id}`) : t('statCards.seats.other'),
+      value: shareOf(count, known),
+      detail: t('units.rides', { count }),
     }))
     .sort((a, b) => b.amount - a.amount);
   return (
