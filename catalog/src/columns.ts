@@ -13,7 +13,20 @@ const TAGS = ['amusement', 'theme', 'kids', 'zoo', 'garden', 'indoor', 'water', 
 const COORD_BASES = ['sourced', 'locality', 'recalled'] as const;
 const PREFECTURE = /^JP-(0[1-9]|[1-3]\d|4[0-7])$/;
 const UNVERIFIED_SOURCES = ['model', 'unconfirmed'];
-const RESTRICTED_SOURCE = /rcdb|captain.?coaster/i;
+const SOURCE_WORDS = [
+  'wikidata',
+  'wikipedia',
+  'osm',
+  'geolonia',
+  'stations',
+  'pages',
+  'ride-lists',
+  'comap',
+  ...UNVERIFIED_SOURCES,
+];
+const ADDRESS = /\w\.\w/;
+/** The hobby databases, and a blog that copies their figures. */
+const RESTRICTED_SOURCE = /rcdb|captain.?coaster|zekkyo-bancho/i;
 
 function oneOf<const T extends readonly string[]>(values: T): z.ZodType<T[number], string> {
   return z
@@ -37,9 +50,14 @@ function degrees(limit: number): z.ZodType<number, string> {
 
 const source = list
   .refine(values => values.length > 0, 'is empty; name where the facts come from')
+  .refine(values => !values.some(value => RESTRICTED_SOURCE.test(value)), {
+    error: 'names a database that restricts reuse, or a copy of one',
+    abort: true,
+  })
   .refine(
-    values => !values.some(value => RESTRICTED_SOURCE.test(value)),
-    'names a database that restricts reuse',
+    values =>
+      values.every(value => SOURCE_WORDS.includes(value.toLowerCase()) || ADDRESS.test(value)),
+    `must hold only pages' addresses and the words ${SOURCE_WORDS.join(', ')}`,
   );
 
 /** Whether anything but memory or hearsay backs a row. */

@@ -1,7 +1,8 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { readCatalog, readSnapshot, runBuild, runCheck } from '.';
+import { readCatalog, runBuild, runCheck } from '.';
+import { readSnapshot } from './snapshot';
 
 const PARKS = `id,name_en,name_ja,reading,aliases,country,region,lat,lng,time_zone,tags,closed,closed_year,coord_basis,source
 fuji-q,Fuji-Q Highland,富士急ハイランド,ふじきゅうはいらんど,富士急|FujiQ,JP,JP-19,35.487,138.78,Asia/Tokyo,amusement,false,,sourced,wikidata
@@ -131,6 +132,7 @@ describe('check', () => {
     ['attractions.csv', '1996,false', '1996,open', 'row 2: closed "open" must be true or false'],
     ['attractions.csv', 'wikipedia', 'model', 'row 2: source "model" backs no speed'],
     ['attractions.csv', 'wikipedia', 'RCDB', 'row 2: source "RCDB" names a database that'],
+    ['attractions.csv', 'wikipedia', 'memory', 'row 2: source "memory" must hold only pages'],
   ])('names the row in %s when %s becomes %j', async (name, from, to, message) => {
     await edit(name, from, to);
     const { ok, lines } = await runCheck(paths);

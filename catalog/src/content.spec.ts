@@ -18,6 +18,13 @@ describe('the committed catalog', () => {
     expect(ids(attractions.filter(ride => needsReading(ride.nameJa) && !ride.reading))).toEqual([]);
   });
 
+  it('lets no two rides of a park share a name or nickname', () => {
+    const names = result.catalog.attractions.flatMap(({ parkId, name, nameJa, aliases }) =>
+      [...new Set([name, nameJa ?? name, ...aliases])].map(text => `${parkId}: ${text}`),
+    );
+    expect(names.sort().filter((name, at) => name === names[at - 1])).toEqual([]);
+  });
+
   it('names every Disney and Universal ride in Japanese', () => {
     const { parks, attractions } = result.catalog;
     const resorts = ids(

@@ -1,9 +1,8 @@
 import { rename, writeFile } from 'node:fs/promises';
 import { catalogSchema, type Catalog } from '@hanken/contract';
 import { readBuiltFile, type BuiltFile } from './files';
-import { SNAPSHOT_FILE } from './paths';
 
-export function readSnapshot(file: string = SNAPSHOT_FILE): Promise<BuiltFile<Catalog>> {
+export function readSnapshot(file: string): Promise<BuiltFile<Catalog>> {
   return readBuiltFile(file, catalogSchema);
 }
 
