@@ -109,10 +109,10 @@ export function defaultRecordTime(visit: Visit, now: number): Instant {
   if (visit.status === 'active') {
     return toInstant(Math.max(now, Date.parse(visit.entryAt)));
   }
-  return [...visit.rides, ...visit.meals, ...visit.notes].reduce(
-    (latest, { at }) => (at > latest ? at : latest),
-    visit.entryAt,
-  );
+  const times = [...visit.rides, ...visit.meals, ...visit.notes].map(({ at }) => at);
+  const last = [...times, ...visit.photos.map(({ takenAt }) => takenAt)].sort().at(-1);
+  // The millisecond keeps records in the order that they were logged in.
+  return last && last >= visit.entryAt ? toInstant(Date.parse(last) + 1) : visit.entryAt;
 }
 
 /** Places `HH:mm` in the visit's day. Small hours before the entry are the night that follows. */
