@@ -38,6 +38,17 @@ function looksWhole(data: unknown, id: string): data is Visit {
   );
 }
 
+const attractionIds: Record<string, string> = Object.create(null);
+
+/** Parsing gives each ride its own copy of two long ids, which are a quarter of the log's memory. */
+function shareIds({ id, rides }: Visit): void {
+  for (let index = 0; index < rides.length; index++) {
+    const ride = rides[index];
+    ride.visitId = id;
+    ride.attractionId = attractionIds[ride.attractionId] ??= ride.attractionId;
+  }
+}
+
 /** A record is called unreadable only if it fails again while the storage is known to work. */
 async function readAlone(records: Records, key: string): Promise<Stored[]> {
   return records.read([key]).catch(async () => {
@@ -65,6 +76,7 @@ export async function readVisits(records: Records, ids: readonly string[]): Prom
   results.forEach((result, index) => {
     const id = ids[index];
     if (result.state === 'ok' && looksWhole(result.data, id)) {
+      shareIds(result.data);
       read.visits.push(result.data);
     } else if (result.state !== 'missing') {
       read.faults[visitKey(id)] = result.state === 'newer' ? 'newer' : 'unreadable';
