@@ -85,7 +85,7 @@ export class World {
   /** Starts the deeds without waiting for one another, lets the mishap strike, and checks it all. */
   async step({ names, mishap, seed }) {
     const { phone, memory } = this;
-    this.dice = createDice(seed + this.serial * 2 ** 20);
+    this.dice = createDice(seed);
     const deeds = await this.plan(names);
     memory.undo = null;
     phone.mishap = mishap && { ...mishap };

@@ -22,7 +22,7 @@ export const FILE_DEEDS = {
     });
     const isListable = visit?.date < '2026-12-01' && !visit.parkId.startsWith('own:');
     const { parkId, date } = isListable ? visit : anyDay();
-    const ownName = `unlisted ${dice.uuid()}`;
+    const ownName = `unlisted ${crypto.randomUUID()}`;
     const rows = [
       { ...anyDay(), name: 'cyclone', count: 1 },
       { parkId, date, name: 'meteor', count: 2 },

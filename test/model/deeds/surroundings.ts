@@ -30,10 +30,11 @@ export const SURROUNDINGS = {
   async newPhone({ app, memory, phone, world }) {
     await Promise.all([app.snapshots.refresh(), app.photoSharing.load()]);
     const { storage } = phone.device;
-    const hasShares = [...storage.values.keys()].some(key => key.startsWith('sharing/'));
+    // The old phone alone knows of its uploads, and of the files that it has yet to remove.
+    const hasChores = [...storage.values.keys()].some(key => /^(sharing|trash)\//.test(key));
     return (
       !app.snapshots.getState().isPaused &&
-      !hasShares && {
+      !hasChores && {
         isModal: true,
         run() {
           memory.wishes = [];

@@ -10,7 +10,8 @@ function riding({ app, dice, memory, label }, id, visitId, attractionId) {
   const fields = { attractionId, count: dice.between(1, 50), note: label };
   return {
     async run() {
-      const ride = { ...plainRide(attractionId), ...fields };
+      // With a wait that no list has, an import never takes it for one of its own rows.
+      const ride = { ...plainRide(attractionId), ...fields, waitMin: 600 };
       const run = await app.timeline.saveRide(visitId, id, ride);
       memory.undo = { run, effect: facts => delete facts[`rides/${id}`] };
     },
