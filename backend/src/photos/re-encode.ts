@@ -1,8 +1,11 @@
 import { LIMITS } from '@hanken/contract';
+import { Semaphore } from 'es-toolkit';
 import sharp, { type ResizeOptions } from 'sharp';
 import { ApiError } from '../common/api-error';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
+/** Encoding shares Node's four worker threads with every file read, so it may not take them all. */
+const encoders = new Semaphore(2);
 
 export interface Encoded {
   image: Buffer;
@@ -28,7 +31,11 @@ export async function reEncode(upload: Buffer): Promise<Encoded> {
   if (header.width * header.height > LIMITS.photoPixels) {
     throw new ApiError('too_many_pixels', `The image has more than ${LIMITS.photoPixels} pixels.`);
   }
+  await encoders.acquire();
+  return encode(upload).finally(() => encoders.release());
+}
 
+async function encode(upload: Buffer): Promise<Encoded> {
   const { data, info } = await sharp(upload, { autoOrient: true })
     .resize(within(LIMITS.photoLongEdge))
     .flatten({ background: 'white' })
@@ -37,10 +44,8 @@ export async function reEncode(upload: Buffer): Promise<Encoded> {
     .catch(refuse);
   const { width, height, channels } = info;
   const pixels = sharp(data, { raw: { width, height, channels } }).jpeg({ quality: 82 });
-  const [image, thumbnail] = await Promise.all([
-    pixels.clone().toBuffer(),
-    pixels.clone().resize(within(LIMITS.thumbnailLongEdge)).toBuffer(),
-  ]);
+  const image = await pixels.toBuffer();
+  const thumbnail = await pixels.resize(within(LIMITS.thumbnailLongEdge)).toBuffer();
   return { image, thumbnail, width, height };
 }
 
