@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LIMITS, PATHS } from '@hanken/contract';
+import { MediaService } from '../src/media/media.service';
 import { createPool } from '../src/prisma/pool';
 import { SweepService } from '../src/sweep/sweep.service';
 import { newEmail, outcome, type Client, type User } from './support/client';
@@ -132,4 +133,20 @@ it("answers 503 while the media folder can't be written", async () => {
   await rm(MEDIA_DIR);
   await api.image((await api.upload(user, { id })).body.key).expect(200);
   await rm(MEDIA_DIR, { recursive: true });
+});
+
+it("goes on deleting withdrawn photos' files past one that won't go, and tries that again", async () => {
+  const user = await stage.api.signIn();
+  const [stuck, other] = [await stage.api.share(user), await stage.api.share(user)];
+  const { file } = await stage.prisma.photo.findUnique({ where: { key: stuck.key } });
+  const obstacle = stage.api.app.get(MediaService).pathOf(file, 'image');
+  await stage.sweepLooseFiles();
+  await rm(obstacle).then(() => mkdir(obstacle));
+
+  await stage.api.withdraw(stuck.id, other.id).expect(204);
+  expect(await stage.prisma.looseFile.findMany()).toMatchObject([{ file }]);
+
+  await rm(obstacle, { recursive: true }).then(() => writeFile(obstacle, ''));
+  await stage.sweepLooseFiles();
+  expect([await stage.files(), await stage.prisma.looseFile.count()]).toEqual([[], 0]);
 });

@@ -3,9 +3,10 @@ import { access, constants, mkdir, open, readFile, rm, writeFile } from 'node:fs
 import path from 'node:path';
 import { Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
+import { compact } from 'es-toolkit';
 import { photoNotFound, unavailable } from '../common/api-error';
 import { describeFault } from '../common/logging';
-import { fromNow, MINUTE_MS } from '../common/time';
+import { fromNow, HOUR_MS, MINUTE_MS } from '../common/time';
 import { PrismaService, type Transaction } from '../prisma/prisma.service';
 import type { Settings } from '../settings/settings';
 
@@ -61,7 +62,7 @@ export class MediaService {
 
   /** Deletes a file that was written and not claimed, without waiting for the sweep. */
   async discard(file: string): Promise<void> {
-    await this.prisma.looseFile.updateMany({ where: { file }, data: { expiresAt: new Date(0) } });
+    await this.setExpiry(file, new Date(0));
     await this.purge();
   }
 
@@ -82,10 +83,8 @@ export class MediaService {
         const where = { expiresAt: { lte: new Date() } };
         const due = await this.prisma.looseFile.findMany({ where, take: PURGE_BATCH });
         files = due.map(({ file }) => file);
-        await Promise.all(
-          files.flatMap(file => SIZES.map(size => rm(this.pathOf(file, size), { force: true }))),
-        );
-        await this.prisma.looseFile.deleteMany({ where: { file: { in: files } } });
+        const gone = compact(await Promise.all(files.map(file => this.remove(file))));
+        await this.prisma.looseFile.deleteMany({ where: { file: { in: gone } } });
       } while (files.length === PURGE_BATCH);
     } catch (fault) {
       this.logger.warn({ msg: 'purge failed', cause: describeFault(fault) });
@@ -99,6 +98,22 @@ export class MediaService {
     } catch (cause) {
       throw unavailable('storage', cause);
     }
+  }
+
+  /** Gives the file's name once it is gone. One that won't go is put off, and holds up no other. */
+  private async remove(file: string): Promise<string | null> {
+    try {
+      await Promise.all(SIZES.map(size => rm(this.pathOf(file, size), { force: true })));
+      return file;
+    } catch (fault) {
+      this.logger.warn({ msg: 'file not deleted', file, cause: describeFault(fault) });
+      await this.setExpiry(file, fromNow(HOUR_MS));
+      return null;
+    }
+  }
+
+  private async setExpiry(file: string, expiresAt: Date): Promise<void> {
+    await this.prisma.looseFile.updateMany({ where: { file }, data: { expiresAt } });
   }
 }
 
