@@ -17,3 +17,8 @@ function field(rule: z.ZodType<string, string>, message: string): z.ZodType<stri
 
 export const emailField = field(emailSchema, 'signIn.badEmail');
 export const codeField = field(codeSchema, 'signIn.badCode');
+
+/** For showing only: a long address then wraps between its parts, and not inside one. */
+export function wrappable(email: string): string {
+  return email.replace(/[@._+]/g, '\u200B$&');
+}

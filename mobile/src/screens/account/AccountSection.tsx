@@ -5,6 +5,7 @@ import { confirm } from '../../components/feedback/confirm';
 import { showToast } from '../../components/feedback/toast';
 import Section from '../../components/layout/Section';
 import ListRow from '../../components/ListRow';
+import { wrappable } from '../../domain/community/signIn';
 import { useStores } from '../../hooks/useStores';
 import CommunitySettings from '../community/CommunitySettings';
 import { useSignIn } from './useSignIn';
@@ -40,7 +41,11 @@ export default function AccountSection(): ReactElement {
       <Section title={t('account.title')}>
         {account ? (
           <>
-            <ListRow icon="account-circle" title={t('account.signedIn')} subtitle={account.email} />
+            <ListRow
+              icon="account-circle"
+              title={t('account.signedIn')}
+              subtitle={wrappable(account.email)}
+            />
             <ListRow icon="logout" title={t('account.signOut')} onPress={handleSignOut} />
             <ListRow
               icon="account-remove-outline"

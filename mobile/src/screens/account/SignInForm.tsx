@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
 import Text from '../../components/Text';
-import { codeField, emailField, type SignInIntent } from '../../domain/community/signIn';
+import { codeField, emailField, wrappable, type SignInIntent } from '../../domain/community/signIn';
 import { useStores } from '../../hooks/useStores';
 import { fonts } from '../../theme/fonts';
 import SignInStep from './SignInStep';
@@ -44,7 +44,7 @@ export default function SignInForm({
       key="code"
       form={code}
       title={t('signIn.codeTitle')}
-      hint={t('signIn.codeHint', { email: sent.email, minutes: LIMITS.codeMinutes })}
+      hint={t('signIn.codeHint', { email: wrappable(sent.email), minutes: LIMITS.codeMinutes })}
       action={t('signIn.login')}
       input={{
         label: t('signIn.code'),

@@ -95,7 +95,7 @@ export default function SharePanel({ visit, photo }: SharePanelProps): ReactElem
         </Text>
       </View>
       {state !== 'withdrawing' && (
-        <View style={styles.line}>
+        <View style={[styles.line, styles.actions]}>
           <Chip label={t(WAYS_OUT[state])} onPress={() => photoSharing.withdraw(photo)} />
           {state === 'failed' && (
             <Button compact label={t('sharing.retry')} onPress={handleShare} />
@@ -119,4 +119,5 @@ const styles = StyleSheet.create({
   },
   status: { flexGrow: 1, flexBasis: 180, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  actions: { flexShrink: 1, flexWrap: 'wrap', justifyContent: 'flex-end' },
 });
