@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { surfaces } from '../../theme/palette';
 import { space } from '../../theme/tokens';
 import Text from '../Text';
 
@@ -26,5 +27,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: space.md,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: surfaces.dark.border,
   },
 });

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { places } from '../../../../test/support/statsLogs';
 import { aVisit, FUJIYAMA } from '../../../../test/support/visits';
+import { abridge } from './abridge';
 import { fit, widthOf, wrap } from './fit';
 import { TIMELINE, timelinePages } from './timelinePages';
 
@@ -41,8 +42,25 @@ describe('fitting text', () => {
 
   test('a word longer than the line is split, and an emoji never is', () => {
     expect(wrap('aaaaaa', 2)).toEqual(['aaa', 'aaa']);
-    expect(wrap('🎢🎡', 2)).toEqual(['🎢', '🎡']);
+    const emoji = ['🎢', '👨‍👩‍👧‍👦', '🇯🇵', '👍🏽', '❤️', '1️⃣'];
+    expect(wrap(emoji.join(''), 2)).toEqual(emoji);
   });
+
+  test('Russian and Korean words stay whole, and no line ends on an opening bracket', () => {
+    expect(wrap('Русские горки', 8)).toEqual(['Русские', 'горки']);
+    expect(wrap('롯데월드 어드벤처', 7)).toEqual(['롯데월드', '어드벤처']);
+    expect(wrap('お化け屋敷「怨霊」', 6)).toEqual(['お化け屋敷', '「怨霊」']);
+  });
+
+  test('a note of many short lines keeps to its room', () => {
+    const room = { width: 270, lines: 2, size: 13, smallest: 11 };
+    expect(fit('朝\n\n昼\n夜', room).lines).toEqual(['朝', '昼…']);
+  });
+});
+
+test('a list never ends in "and 1 more"', () => {
+  expect(abridge([1, 2, 3], 2)).toEqual({ shown: [1, 2, 3], more: 0 });
+  expect(abridge([1, 2, 3, 4], 2)).toEqual({ shown: [1, 2], more: 2 });
 });
 
 describe.each(['story', 'square'] as const)('a %s timeline', format => {

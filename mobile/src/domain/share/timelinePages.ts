@@ -6,7 +6,7 @@ import type { CardFormat } from './formats';
 
 /** In poster units. */
 export const TIMELINE = {
-  room: { story: 456, square: 228 },
+  room: { story: 418, square: 228 },
   record: 38,
   photos: 76,
   textWidth: 240,

@@ -17,7 +17,7 @@ export interface Overview {
   coasters: number;
   /** Ranked by visits. */
   parks: (Counted & { rides: number })[];
-  /** The genres that were ridden, the most ridden first. */
+  /** The genres that were ridden, the most ridden first and "other" last. */
   genres: { genre: Genre; rides: number }[];
 }
 
@@ -68,7 +68,7 @@ function rankGenres(tallies: ParkTally[], places: Places): Overview['genres'] {
   const byPark = tallies.map(ridesByGenre(places));
   return GENRES.map(genre => ({ genre, rides: sumBy(byPark, rides => rides[genre] ?? 0) }))
     .filter(slice => slice.rides > 0)
-    .sort((a, b) => b.rides - a.rides);
+    .sort((a, b) => Number(a.genre === 'other') - Number(b.genre === 'other') || b.rides - a.rides);
 }
 
 export function overviewOf(ledger: Ledger, credits: Credits, places: Places): Overview {

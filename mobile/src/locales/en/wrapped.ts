@@ -11,7 +11,6 @@ export const wrapped = {
     next: 'Next page',
     play: 'Play',
     pause: 'Pause',
-    sharePage: 'Share this page',
     visits_one: 'visit',
     visits_other: 'visits',
     visitCount_one: '{{count, number}} visit',

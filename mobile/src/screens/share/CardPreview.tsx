@@ -34,7 +34,7 @@ export default function CardPreview({
       onLayout={event => setArea(event.nativeEvent.layout)}
       style={styles.area}>
       {width > 0 && (
-        <View style={styles.card}>
+        <View accessible style={styles.card}>
           <PosterFrame
             key={cardKey}
             ref={ref}

@@ -62,7 +62,7 @@ export default function TemplateStrip({
               styles.ring,
               { borderColor: palette[template === chosen ? 'text' : 'ground'] },
             ]}>
-            {picture}
+            <View style={[styles.blank, { backgroundColor: palette.card }]}>{picture}</View>
           </View>
           <Text
             centered
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.lg },
   choice: { width: SIDE + 10, alignItems: 'center', gap: space.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.control },
+  blank: { borderRadius: radius.tag },
   lock: { position: 'absolute', top: 0, right: 0, borderWidth: 1.5 },
 });

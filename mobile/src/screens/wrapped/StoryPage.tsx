@@ -28,7 +28,7 @@ export default function StoryPage({
   };
   return (
     <View style={styles.page}>
-      {children}
+      <View accessible>{children}</View>
       <Pressable
         {...holding}
         role="button"

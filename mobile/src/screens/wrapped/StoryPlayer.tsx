@@ -80,7 +80,7 @@ export default function StoryPlayer({ wrapped }: { wrapped: Wrapped }): ReactEle
           compact
           icon="share-variant"
           kind={isLast ? 'primary' : 'plain'}
-          label={t(isLast ? 'common.share' : 'wrapped.sharePage')}
+          label={t('common.share')}
           onPress={handleShare}
           style={styles.fill}
         />

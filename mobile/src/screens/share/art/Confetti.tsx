@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-import { WIDTH } from '../poster/frame';
+import { TOP, usePick, WIDTH } from '../poster/frame';
 import { strewn } from './geometry';
 
 const SHAPES = {
@@ -17,8 +17,7 @@ const SHAPES = {
   ],
 };
 
-/** The masthead stays clear. */
-const TOP = 54;
+const MASTHEAD = { width: 300, above: 12, below: 32 };
 
 interface ConfettiProps {
   kind: keyof typeof SHAPES;
@@ -29,16 +28,21 @@ interface ConfettiProps {
 
 export default function Confetti({ kind, colors, height }: ConfettiProps): ReactElement {
   const shapes = SHAPES[kind];
+  const top = usePick()(TOP.tall, TOP.square);
+  const isClear = ([x, y]: number[]): boolean =>
+    x > MASTHEAD.width || y < top - MASTHEAD.above || y > top + MASTHEAD.below;
   return (
     <G>
-      {strewn(Math.round(height / 10), WIDTH, height - TOP).map(([x, y], index) => (
-        <Path
-          key={index}
-          d={shapes[index % shapes.length]}
-          fill={colors[index % colors.length]}
-          transform={`translate(${x} ${TOP + y}) rotate(${kind === 'paper' ? index * 47 : 0})`}
-        />
-      ))}
+      {strewn(Math.round(height / 9), WIDTH, height)
+        .filter(isClear)
+        .map(([x, y], index) => (
+          <Path
+            key={index}
+            d={shapes[index % shapes.length]}
+            fill={colors[index % colors.length]}
+            transform={`translate(${x} ${y}) rotate(${kind === 'paper' ? index * 47 : 0})`}
+          />
+        ))}
     </G>
   );
 }

@@ -12,7 +12,7 @@ import { usePeriodName } from '../../stats/usePeriodName';
 import { place } from '../art/geometry';
 import Amount from '../poster/Amount';
 import Box from '../poster/Box';
-import { MARGIN, useFrame, usePick } from '../poster/frame';
+import { MARGIN, TOP, useFrame, usePick } from '../poster/frame';
 import Poster from '../poster/Poster';
 import Print from '../poster/Print';
 import Wordmark from '../poster/Wordmark';
@@ -53,18 +53,18 @@ export default function MapCard({ material: { stats, period }, options }: CardPr
           strokeWidth={1.2}
         />
       ))}
-      <G transform={place(pick({ x: -16, y: 172 }, { x: 24, y: 12 }))}>
+      <G transform={place(pick({ x: -16, y: 186 }, { x: 24, y: 12 }))}>
         <PrefectureShapes side={pick(388, 336)} progress={progress} colors={colors} />
       </G>
     </>
   );
   return (
     <Poster scheme={scheme} art={art}>
-      <Box row top={pick(30, 18)} left={MARGIN} gap={10}>
+      <Box row top={pick(TOP.tall, TOP.square)} left={MARGIN} gap={10}>
         <Wordmark size={14} />
         <Print light text={periodName(period)} size={12} />
       </Box>
-      <Box top={pick(76, 48)} left={MARGIN}>
+      <Box top={pick(92, 48)} left={MARGIN}>
         <Print text={t('cards.map.title')} size={pick(34, 20)} />
         <Amount value={reached} unit={`/ ${PREFECTURES.length}`} size={pick(112, 68)} />
         <Print caps text={t('cards.map.prefectures')} size={pick(12, 10)} />

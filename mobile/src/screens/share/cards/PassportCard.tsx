@@ -29,7 +29,7 @@ export default function PassportCard({
   const pick = usePick();
   const periodName = usePeriodName();
   const scheme = recolored(SCHEMES.night, options);
-  const [top, rows] = pick([152, 4], [98, 2]);
+  const [top, rows] = pick([168, 4], [98, 2]);
   const height = rows * ROW + 20;
   const guilloche = range(top + 14, top + height - 10, 9).map(
     y => `M${PAGE.x} ${y}q20.5-9 41 0${'t41 0'.repeat(7)}`,
@@ -37,7 +37,7 @@ export default function PassportCard({
   const art = (
     <>
       <FerrisWheel
-        {...pick({ x: 286, y: 126, scale: 0.46 }, { x: 288, y: 70, scale: 0.42 })}
+        {...pick({ x: 286, y: 142, scale: 0.46 }, { x: 288, y: 70, scale: 0.42 })}
         steel={scheme.pop}
         sky={scheme.ground}
         gondolas={[scheme.pop]}

@@ -9,10 +9,10 @@ import { useFrame, usePick } from '../poster/frame';
 import Poster from '../poster/Poster';
 import Print from '../poster/Print';
 import Snapshot from '../poster/Snapshot';
+import Tallies from '../poster/Tallies';
 import Ticket from '../poster/Ticket';
 import { recolored, type CardProps } from './card';
 import Centrepiece from './Centrepiece';
-import Tallies from './Tallies';
 import { useSummaries } from './useSummaries';
 
 const PHOTO_WIDTH = 284;
@@ -56,7 +56,15 @@ export default function PhotoCard({
           leading={1.2}
         />
       </Box>
-      {hasFigures && <Tallies summary={summary} width={TEXT_WIDTH} size={28} />}
+      {hasFigures && (
+        <Tallies
+          tallies={summary.tallies}
+          note={summary.coverage}
+          labelColor={PAPER.faint}
+          width={TEXT_WIDTH}
+          size={28}
+        />
+      )}
       {!isSquare && (
         <Box row justifyContent="space-between">
           <Box>

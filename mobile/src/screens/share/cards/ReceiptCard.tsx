@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
+import { abridge } from '../../../domain/share/abridge';
 import { addOutings, NO_OUTINGS } from '../../../domain/stats/outings';
 import { minutesInPark, minutesWaited, rideCountOf } from '../../../domain/visits/timeline';
 import { useFormat } from '../../../hooks/useFormat';
@@ -40,11 +41,11 @@ export default function ReceiptCard({ material: { visit }, options }: CardProps)
   const scheme = recolored(SCHEMES.green, options);
   const { spending } = addOutings(NO_OUTINGS, [visit]);
   const [waited, stayed] = [minutesWaited(visit), minutesInPark(visit)];
-  const shown = pick(8, 3);
+  const { shown, more } = abridge(rides, pick(8, 3));
   const items = compact([
     { name: t('cards.receipt.admission'), value: '× 1' },
-    ...rides.slice(0, shown),
-    rides.length > shown && { name: t('cards.more', { count: rides.length - shown }), value: '' },
+    ...shown,
+    more > 0 && { name: t('cards.more', { count: more }), value: '' },
   ]);
   const totals = compact([
     rides.length > 0 && {

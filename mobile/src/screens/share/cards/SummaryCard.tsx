@@ -24,7 +24,7 @@ export default function SummaryCard({ material, options }: CardProps): ReactElem
     isOfVisit &&
       options.showsNames &&
       names && { text: t('cards.with', { names }), lines: pick(2, 1) },
-    isOfVisit && options.showsNotes && visit.note && { text: visit.note, lines: pick(5, 2) },
+    isOfVisit && options.showsNotes && visit.note && { text: visit.note, lines: pick(4, 2) },
   ]);
   const art = (
     <>
@@ -44,7 +44,7 @@ export default function SummaryCard({ material, options }: CardProps): ReactElem
         <SummaryTicket
           summary={isOfVisit ? ofVisit(visit) : ofPeriod(period, stats)}
           width={pick(312, 300)}
-          rows={pick(5, 3) - remarks.length}
+          rows={pick(6, 4) - remarks.length}
           remarks={remarks}
         />
       </Centrepiece>

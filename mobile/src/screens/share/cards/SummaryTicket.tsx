@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { abridge } from '../../../domain/share/abridge';
 import { PAPER } from '../../../theme/artwork';
 import Barcode from '../poster/Barcode';
 import Box from '../poster/Box';
 import Entry from '../poster/Entry';
 import { usePick } from '../poster/frame';
 import Print from '../poster/Print';
+import Tallies from '../poster/Tallies';
 import Ticket from '../poster/Ticket';
-import Tallies from './Tallies';
 import type { Summary } from './useSummaries';
 
 interface SummaryTicketProps {
@@ -29,17 +30,18 @@ export default function SummaryTicket({
   const pick = usePick();
   const padding = pick(20, 16);
   const inner = width - 2 * padding;
-  const { kicker, title, subtitle, tallies, rides } = summary;
+  const { kicker, title, subtitle, tallies, coverage, rides } = summary;
+  const { shown, more } = abridge(rides, rows);
   const stub = (
     <>
       {rides.length === 0 && <Barcode code={kicker + title} width={inner} height={pick(40, 30)} />}
-      {rides.slice(0, rows).map(({ id, ...ride }) => (
+      {shown.map(({ id, ...ride }) => (
         <Entry key={id} {...ride} width={inner} size={pick(14, 12)} />
       ))}
-      {rides.length > rows && (
+      {more > 0 && (
         <Print
           light
-          text={t('cards.more', { count: rides.length - rows })}
+          text={t('cards.more', { count: more })}
           size={pick(12, 10)}
           color={PAPER.faint}
         />
@@ -65,7 +67,13 @@ export default function SummaryTicket({
           color={PAPER.faint}
         />
       </Box>
-      <Tallies summary={summary} width={inner} size={pick(34, 28)} />
+      <Tallies
+        tallies={tallies}
+        note={coverage}
+        labelColor={PAPER.faint}
+        width={inner}
+        size={pick(34, 28)}
+      />
     </Ticket>
   );
 }

@@ -4,7 +4,7 @@ import { TIMELINE, timelinePages } from '../../../domain/share/timelinePages';
 import { PAPER, SCHEMES } from '../../../theme/artwork';
 import FerrisWheel from '../art/FerrisWheel';
 import Box from '../poster/Box';
-import { COLUMN, MARGIN, usePick } from '../poster/frame';
+import { COLUMN, MARGIN, TOP, usePick } from '../poster/frame';
 import Poster from '../poster/Poster';
 import Print from '../poster/Print';
 import Snapshot from '../poster/Snapshot';
@@ -34,8 +34,8 @@ export default function TimelineCard({
   const art = (
     <FerrisWheel
       x={318}
-      y={pick(104, 76)}
-      scale={pick(0.82, 0.6)}
+      y={pick(124, 76)}
+      scale={pick(0.95, 0.6)}
       steel={scheme.soft}
       sky={scheme.ground}
       gondolas={[scheme.soft]}
@@ -43,7 +43,11 @@ export default function TimelineCard({
   );
   return (
     <Poster scheme={scheme} art={art}>
-      <Box flex={1} paddingHorizontal={MARGIN} paddingTop={pick(8, 2)} justifyContent="center">
+      <Box
+        flex={1}
+        paddingHorizontal={MARGIN}
+        paddingTop={pick(TOP.tall - 10, 2)}
+        justifyContent="center">
         <Print caps text={kicker} size={pick(11, 9)} color={scheme.pop} />
         <Print text={title} size={pick(28, 22)} lines={2} leading={1.2} />
         <Print light text={subtitle} size={pick(12, 10)} />

@@ -35,7 +35,15 @@ export default function TimelineLine({
     <Box height={DISC} justifyContent="center">
       <Print text={title} size={13} width={width} lines={2} leading={1.15} color={PAPER.ink} />
       {detail !== '' && (
-        <Print light text={detail} size={10} width={width} leading={1.25} color={PAPER.faint} />
+        <Print
+          light
+          text={detail}
+          size={10}
+          smallest={8.5}
+          width={width}
+          leading={1.25}
+          color={PAPER.faint}
+        />
       )}
     </Box>
   );

@@ -16,7 +16,7 @@ export default function Amount({ value, unit, size }: AmountProps): ReactElement
   return (
     <Box row alignItems="baseline" gap={size / 12}>
       <Count value={value} size={size} width={230} color={pop} />
-      <Print text={unit} size={Math.max(16, size / 4)} color={pop} />
+      <Print text={unit} size={Math.max(22, size / 4)} color={pop} />
     </Box>
   );
 }

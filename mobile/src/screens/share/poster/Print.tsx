@@ -16,7 +16,7 @@ export interface PrintProps {
   light?: boolean;
   /** Spaced capitals. */
   caps?: boolean;
-  align?: 'left' | 'center' | 'right';
+  align?: 'left' | 'center';
   /** The line's height, as a multiple of the size. */
   leading?: number;
 }
@@ -36,7 +36,7 @@ export default function Print({
   color,
   light,
   caps,
-  align,
+  align = 'left',
   leading = size >= HEADLINE ? 1.18 : 1.35,
 }: PrintProps): ReactElement {
   const { unit } = useFrame();

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import Box from './Box';
 import Count from './Count';
+import { useScheme } from './frame';
 import Print from './Print';
 
 export interface Tallied {
   value: number;
   label: string;
+  /** Since the period before. */
+  change?: string;
 }
 
 interface TallyProps extends Tallied {
@@ -14,15 +17,23 @@ interface TallyProps extends Tallied {
   labelColor?: string;
 }
 
-/** Left clear after the numeral. */
-export const GAP = 10;
+export const LABEL_SIZE = 10.5;
 
 /** A heavy numeral over its label. */
-export default function Tally({ value, label, size, width, labelColor }: TallyProps): ReactElement {
+export default function Tally({
+  value,
+  label,
+  change,
+  size,
+  width,
+  labelColor,
+}: TallyProps): ReactElement {
+  const { pop } = useScheme();
   return (
     <Box width={width}>
-      <Count value={value} size={size} width={width - GAP} />
-      <Print caps text={label} size={10.5} width={width - 2} color={labelColor} />
+      <Count value={value} size={size} width={width} />
+      <Print caps text={label} size={LABEL_SIZE} width={width} color={labelColor} />
+      {change ? <Print text={change} size={size * 0.44} width={width} color={pop} /> : null}
     </Box>
   );
 }

@@ -5,6 +5,8 @@ import { SCHEMES, type Scheme } from '../../../theme/artwork';
 export const WIDTH = 360;
 export const MARGIN = 24;
 export const COLUMN = WIDTH - 2 * MARGIN;
+/** Where the top line of text starts. Social apps put their own header over the top of a story. */
+export const TOP = { tall: 58, square: 20 };
 
 /** In a story, a page waits with its numbers at zero until it plays. A card is always still. */
 export type Motion = 'waiting' | 'playing' | 'still';

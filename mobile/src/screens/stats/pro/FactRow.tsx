@@ -9,6 +9,8 @@ import { size, space } from '../../../theme/tokens';
 interface FactRowProps {
   icon: IconName;
   title: string;
+  /** Stands opposite the title. */
+  figure?: string;
   detail: string;
   onPress?: () => unknown;
   /** Stands at the end. */
@@ -18,6 +20,7 @@ interface FactRowProps {
 export default function FactRow({
   icon,
   title,
+  figure,
   detail,
   onPress,
   children,
@@ -26,7 +29,10 @@ export default function FactRow({
     <View style={styles.row}>
       <IconDisc icon={icon} kind="outline" size={40} />
       <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
+        <View style={styles.head}>
+          <Text variant="label">{title}</Text>
+          {figure ? <Text variant="button">{figure}</Text> : null}
+        </View>
         <Text variant="detail" color="secondary">
           {detail}
         </Text>
@@ -40,4 +46,11 @@ export default function FactRow({
 const styles = StyleSheet.create({
   row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
   texts: { flex: 1 },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
 });

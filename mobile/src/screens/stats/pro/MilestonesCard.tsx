@@ -35,8 +35,8 @@ export default function MilestonesCard({ stats }: { stats: Stats }): ReactElemen
           icon={ICONS[kind]}
           title={t(`statCards.milestones.${number === 1 ? 'first' : 'nth'}.${kind}`, { number })}
           detail={format.line(
-            format.name(kind === 'park' ? places.park(id) : places.attraction(id)),
             format.date(date, 'short'),
+            format.name(kind === 'park' ? places.park(id) : places.attraction(id)),
           )}
           onPress={() => navigation.navigate('VisitDetail', { visitId })}>
           <Icon name="chevron-right" size={20} color="secondary" />

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/Icon';
-import Text from '../../../components/Text';
 import type { Stats } from '../../../domain/stats/stats';
 import { MEASURES, type Measure } from '../../../domain/stats/thrills';
 import { useFormat } from '../../../hooks/useFormat';
@@ -32,6 +31,7 @@ export default function RecordsCard({ stats }: { stats: Stats }): ReactElement {
             key={measure}
             icon={icon}
             title={t(`statCards.records.${measure}`)}
+            figure={holder ? `${format.number(holder.value)} ${unit}` : UNKNOWN}
             detail={
               holder ? format.name(places.attraction(holder.id)) : t('statCards.records.unknown')
             }
@@ -39,11 +39,8 @@ export default function RecordsCard({ stats }: { stats: Stats }): ReactElement {
               holder
                 ? () => navigation.navigate('AttractionDetail', { attractionId: holder.id })
                 : undefined
-            }>
-            <Text variant="button">
-              {holder ? `${format.number(holder.value)} ${unit}` : UNKNOWN}
-            </Text>
-          </FactRow>
+            }
+          />
         );
       })}
     </StatCard>

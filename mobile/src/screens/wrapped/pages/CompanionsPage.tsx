@@ -34,9 +34,9 @@ export default function CompanionsPage({
   const art = (
     <>
       <Cloud {...pick({ x: -20, y: 330, scale: 1.7 }, { x: 290, y: 330, scale: 1.2 })} />
-      <Cloud {...pick({ x: 280, y: 126, scale: 1.4 }, { x: 300, y: 64, scale: 0.8 })} />
+      <Cloud {...pick({ x: 290, y: 136, scale: 1.4 }, { x: 300, y: 64, scale: 0.8 })} />
       <Balloons
-        {...pick({ x: 200, y: 366, scale: 1 }, { x: 284, y: 270, scale: 0.58 })}
+        {...pick({ x: 200, y: 362, scale: 0.9 }, { x: 284, y: 270, scale: 0.58 })}
         count={companions.length + 1}
       />
     </>

@@ -9,7 +9,7 @@ import { COLUMN, MARGIN, usePick, WIDTH } from '../../share/poster/frame';
 import Poster from '../../share/poster/Poster';
 import Print from '../../share/poster/Print';
 import Rise from '../../share/poster/Rise';
-import Tally from '../../share/poster/Tally';
+import Tallies from '../../share/poster/Tallies';
 import { usePeriodName } from '../../stats/usePeriodName';
 import Masthead from './Masthead';
 import type { PageProps } from './page';
@@ -32,6 +32,11 @@ export default function ComparisonPage({
     ['rides', stats.rides, before.rides],
     ['parks', stats.parks.length, before.parks.length],
   ] as const;
+  const tallies = pairs.map(([name, count, earlier]) => ({
+    value: count,
+    label: t(`tally.${name}`, { count }),
+    change: SIGNS[Math.sign(count - earlier) + 1] + format.number(Math.abs(count - earlier)),
+  }));
   const towers = [
     { x: 102, name: periodName(before.period), days: before.days, color: FESTIVE[1] },
     { x: 258, name: periodName(period), days: stats.days, color: scheme.pop },
@@ -44,7 +49,7 @@ export default function ComparisonPage({
           key={x}
           x={x}
           y={horizon}
-          scale={pick(1.04, 0.48)}
+          scale={pick(0.98, 0.48)}
           level={days / Math.max(stats.days, before.days)}
           color={color}
         />
@@ -56,8 +61,8 @@ export default function ComparisonPage({
     <Poster scheme={scheme} art={art}>
       <Masthead period={period} />
       <Box
-        top={pick(64, 50)}
-        height={pick(226, 136)}
+        top={pick(88, 50)}
+        height={pick(220, 136)}
         left={MARGIN}
         gap={pick(6, 1)}
         justifyContent="center">
@@ -72,25 +77,11 @@ export default function ComparisonPage({
           size={pick(40, 24)}
           lines={pick(2, 1)}
         />
-        <Box row alignItems="flex-end" marginTop={pick(12, 6)}>
-          {pairs.map(([name, count, earlier], index) => (
-            <Rise key={name} order={index + 1}>
-              <Tally
-                value={count}
-                label={t(`tally.${name}`, { count })}
-                size={pick(38, 28)}
-                width={COLUMN / 3}
-              />
-              <Print
-                text={
-                  SIGNS[Math.sign(count - earlier) + 1] + format.number(Math.abs(count - earlier))
-                }
-                size={pick(16, 13)}
-                color={scheme.pop}
-              />
-            </Rise>
-          ))}
-        </Box>
+        <Rise>
+          <Box marginTop={pick(12, 6)}>
+            <Tallies tallies={tallies} size={pick(38, 28)} width={COLUMN} />
+          </Box>
+        </Rise>
       </Box>
       {towers.map(({ x, name, days }) => (
         <Box

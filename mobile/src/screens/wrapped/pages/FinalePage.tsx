@@ -23,7 +23,7 @@ export default function FinalePage({ wrapped: { period, stats } }: PageProps): R
     <Poster scheme={scheme} art={<Confetti kind="paper" colors={FESTIVE} height={height} />}>
       <Masthead period={period} />
       <Box
-        top={pick(40, 44)}
+        top={pick(64, 44)}
         bottom={pick(10, 6)}
         width={WIDTH}
         gap={26}

@@ -29,15 +29,15 @@ export default function FirstsPage({ wrapped: { period, stats } }: PageProps): R
     <>
       <Confetti kind="stars" colors={[scheme.soft, FESTIVE[5]]} height={pick(320, 120)} />
       <Firework
-        {...pick({ x: 232, y: 172, scale: 1.05 }, { x: 322, y: 72, scale: 0.62 })}
+        {...pick({ x: 232, y: 196, scale: 1 }, { x: 322, y: 72, scale: 0.62 })}
         color={scheme.pop}
       />
       <Firework
-        {...pick({ x: 66, y: 132, scale: 0.58 }, { x: 206, y: 78, scale: 0.28 })}
+        {...pick({ x: 66, y: 156, scale: 0.56 }, { x: 206, y: 78, scale: 0.28 })}
         color={FESTIVE[1]}
       />
       <Firework
-        {...pick({ x: 96, y: 258, scale: 0.42 }, { x: 346, y: 158, scale: 0.24 })}
+        {...pick({ x: 96, y: 270, scale: 0.42 }, { x: 346, y: 158, scale: 0.24 })}
         color={FESTIVE[2]}
       />
     </>

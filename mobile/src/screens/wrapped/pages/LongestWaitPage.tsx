@@ -28,8 +28,8 @@ export default function LongestWaitPage({
       <Poster scheme={scheme} art={<Queue x={0} y={pick(478, 354)} rows={pick(3, 1)} />}>
         <Masthead period={period} />
         <Box
-          top={pick(60, 46)}
-          height={pick(350, 240)}
+          top={pick(80, 46)}
+          height={pick(334, 240)}
           left={MARGIN}
           gap={pick(6, 0)}
           justifyContent="center">

@@ -49,7 +49,7 @@ export default function PhotosPage({
       scheme={scheme}
       art={<Confetti kind="paper" colors={[scheme.soft]} height={useFrame().height} />}>
       <Masthead period={period} />
-      <Box top={pick(66, 46)} left={MARGIN}>
+      <Box top={pick(90, 46)} left={MARGIN}>
         <Print text={t('wrapped.photos')} size={pick(32, 22)} />
         <Print
           text={t('units.photos', { count: photoCount })}

@@ -34,10 +34,10 @@ export default function TopParkPage({ wrapped: { period, stats } }: PageProps): 
     <Poster scheme={scheme} art={art}>
       <Masthead period={period} />
       <Box
-        top={pick(60, 46)}
+        top={pick(84, 46)}
         left={MARGIN}
         width={COLUMN}
-        height={pick(320, 176)}
+        height={pick(304, 176)}
         gap={pick(8, 2)}
         alignItems="center"
         justifyContent="center">

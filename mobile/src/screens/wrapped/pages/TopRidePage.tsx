@@ -25,10 +25,10 @@ export default function TopRidePage({ wrapped: { period, stats } }: PageProps): 
   const [top, ...others] = stats.attractions;
   const nameOf = (id: string): string => format.name(places.attraction(id));
   const park = places.park(places.attraction(top.id).parkId);
-  const horizon = pick(300, 184);
+  const horizon = pick(318, 184);
   const art = (
     <>
-      <Circle cx={pick(232, 70)} cy={pick(150, 140)} r={pick(74, 58)} fill={scheme.soft} />
+      <Circle cx={pick(232, 70)} cy={pick(176, 140)} r={pick(74, 58)} fill={scheme.soft} />
       <Coaster
         x={pick(0, 136)}
         y={horizon}
@@ -46,8 +46,8 @@ export default function TopRidePage({ wrapped: { period, stats } }: PageProps): 
       <Box top={horizon} bottom={0} left={MARGIN} gap={pick(6, 1)} justifyContent="center">
         <Print caps text={t('wrapped.topRide')} size={13} color={scheme.pop} />
         <Rise>
-          <Print text={nameOf(top.id)} size={pick(42, 32)} lines={pick(3, 2)} />
-          <Print light text={format.name(park)} size={pick(15, 13)} />
+          <Print text={nameOf(top.id)} size={pick(42, 32)} lines={2} />
+          <Print light text={format.name(park)} size={pick(15, 13)} smallest={11} />
         </Rise>
         <Amount
           value={top.count}

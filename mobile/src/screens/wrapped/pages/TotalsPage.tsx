@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FESTIVE, SCHEMES } from '../../../theme/artwork';
 import Cloud from '../../share/art/Cloud';
@@ -9,6 +9,7 @@ import { MARGIN, usePick } from '../../share/poster/frame';
 import Poster from '../../share/poster/Poster';
 import Print from '../../share/poster/Print';
 import Rise from '../../share/poster/Rise';
+import Tallies from '../../share/poster/Tallies';
 import Tally from '../../share/poster/Tally';
 import Masthead from './Masthead';
 import type { PageProps } from './page';
@@ -23,7 +24,10 @@ export default function TotalsPage({ wrapped: { period, stats } }: PageProps): R
     ['parks', stats.parks.length],
     ['coasters', stats.coasters],
   ] as const;
-  const wheel = pick({ x: 304, y: 464, scale: 1.3 }, { x: 352, y: 200, scale: 1.08 });
+  const tallies = totals
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => ({ value: count, label: t(`tally.${name}`, { count }) }));
+  const wheel = pick({ x: 304, y: 490, scale: 1.22 }, { x: 352, y: 200, scale: 1.08 });
   const art = (
     <>
       {pick(<Cloud x={292} y={132} scale={1.3} />, null)}
@@ -34,7 +38,7 @@ export default function TotalsPage({ wrapped: { period, stats } }: PageProps): R
   return (
     <Poster scheme={scheme} art={art}>
       <Masthead period={period} />
-      <Box top={pick(88, 70)} left={MARGIN}>
+      <Box top={pick(108, 70)} left={MARGIN}>
         <Print text={t('wrapped.totals.lead')} size={pick(22, 18)} />
         <Count value={stats.days} size={pick(148, 112)} width={pick(300, 196)} color={scheme.pop} />
         <Rise>
@@ -45,19 +49,15 @@ export default function TotalsPage({ wrapped: { period, stats } }: PageProps): R
           />
         </Rise>
       </Box>
-      <Box row={pick(false, true)} top={pick(350, 284)} left={MARGIN} gap={pick(16, 0)}>
-        {totals
-          .filter(([, count]) => count > 0)
-          .map(([name, count], index) => (
-            <Rise key={name} order={index + 2}>
-              <Tally
-                value={count}
-                label={t(`tally.${name}`, { count })}
-                size={pick(40, 32)}
-                width={pick(124, 78)}
-              />
+      <Box top={pick(364, 284)} left={MARGIN} gap={14}>
+        {pick<ReactNode>(
+          tallies.map((tally, index) => (
+            <Rise key={tally.label} order={index + 2}>
+              <Tally {...tally} size={40} width={116} />
             </Rise>
-          ))}
+          )),
+          <Tallies tallies={tallies} size={32} width={236} />,
+        )}
       </Box>
     </Poster>
   );
