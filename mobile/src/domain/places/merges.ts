@@ -34,7 +34,7 @@ export function applyMerges(visit: Visit, merges: Merges): Visit {
 
 /** Two marks that become one keep the earlier date. */
 export function applyMergesToCredits(credits: Credits, merges: Merges): Credits {
-  if (Object.keys(credits).every(id => mergedId(id, merges) === id)) {
+  if (!Object.keys(merges).some(id => id in credits && mergedId(id, merges) !== id)) {
     return credits;
   }
   const merged: Credits = {};

@@ -24,12 +24,14 @@ export const ownAttractionInputSchema = z.object({ name, genre: z.enum(GENRES) }
 export type OwnAttractionInput = z.infer<typeof ownAttractionInputSchema>;
 
 /** Parks and attractions that the user added because the catalog lacked them. */
-export const ownEntriesSchema = z.object({
-  parks: z.array(ownParkInputSchema.extend({ id, timeZone: z.string().refine(isTimeZone) })),
-  attractions: z.array(ownAttractionInputSchema.extend({ id, parkId: z.string().min(1) })),
-  /** The catalog id that each merged entry became. A merged entry is in neither list. */
-  merges: z.record(id, z.string().min(1)),
-});
+export const ownEntriesSchema = z.compile(
+  z.object({
+    parks: z.array(ownParkInputSchema.extend({ id, timeZone: z.string().refine(isTimeZone) })),
+    attractions: z.array(ownAttractionInputSchema.extend({ id, parkId: z.string().min(1) })),
+    /** The catalog id that each merged entry became. A merged entry is in neither list. */
+    merges: z.record(id, z.string().min(1)),
+  }),
+);
 export type OwnEntries = z.infer<typeof ownEntriesSchema>;
 
 export const NO_OWN_ENTRIES: OwnEntries = { parks: [], attractions: [], merges: {} };

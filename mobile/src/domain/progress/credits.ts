@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { memoByIdentity } from '../memo';
 import type { Places } from '../places/places';
@@ -8,7 +9,9 @@ import { timesRidden } from './totals';
  * Attractions marked "ridden before", by id. They have no date, so they count toward coaster
  * credits and a park's progress, and never toward days, rides, XP or Wrapped.
  */
-export const creditsSchema = z.record(z.string().min(1), z.object({ addedAt: z.iso.datetime() }));
+export const creditsSchema = z.compile(
+  z.record(z.string().min(1), z.object({ addedAt: z.iso.datetime() })),
+);
 export type Credits = z.infer<typeof creditsSchema>;
 
 /** Whether it was logged, or marked "ridden before". */
@@ -20,21 +23,22 @@ export function hasRidden(
   return id in credits || timesRidden(ledger, parkId, id) > 0;
 }
 
-/** Remembered for each tally and each set of credits, so that a save looks only at what changed. */
-const coastersAmong = memoByIdentity((places: Places) =>
-  memoByIdentity((byId: ParkTally['attractions'] | Credits) =>
-    Object.keys(byId)
-      .map(places.attraction)
-      .filter(({ genre }) => genre === 'coaster'),
-  ),
+/** Remembered for each tally, so that a save looks only at the park that it changed. */
+const coasterCounts = memoByIdentity((places: Places) =>
+  memoByIdentity((credits: Credits) => {
+    const countAmong = (ids: string[]): number =>
+      ids.filter(id => places.attraction(id).genre === 'coaster').length;
+    return {
+      marked: countAmong(Object.keys(credits)),
+      unmarkedIn: memoByIdentity(({ attractions }: ParkTally) =>
+        countAmong(Object.keys(attractions).filter(id => !(id in credits))),
+      ),
+    };
+  }),
 );
 
 /** The distinct coasters ever ridden, closed ones too. One that is both logged and marked is one. */
 export function countCoasterCredits(ledger: Ledger, credits: Credits, places: Places): number {
-  const coasters = coastersAmong(places);
-  let count = coasters(credits).filter(({ id, parkId }) => !timesRidden(ledger, parkId, id)).length;
-  for (const tally of Object.values(ledger.parks)) {
-    count += coasters(tally.attractions).length;
-  }
-  return count;
+  const { marked, unmarkedIn } = coasterCounts(places)(credits);
+  return marked + sumBy(Object.values(ledger.parks), unmarkedIn);
 }
