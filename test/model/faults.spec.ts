@@ -9,24 +9,55 @@ const SEED = Number(process.env.MODEL_SEED ?? 1);
 
 /** How often a deed is chosen, where that is not 4. */
 const WEIGHTS = {
-  ...{ checkIn: 12, ride: 12, undo: 12, share: 10, photo: 6, deleteRecord: 6, signal: 6 },
-  ...{ deleteVisit: 2, undoCheckIn: 2, plan: 2, newPhone: 2, erase: 1, fillWithNotes: 1 },
+  checkIn: 12,
+  ride: 12,
+  undo: 12,
+  share: 10,
+  photo: 6,
+  deleteRecord: 6,
+  signal: 6,
+  deleteVisit: 2,
+  undoCheckIn: 2,
+  plan: 2,
+  newPhone: 2,
+  signOut: 1,
+  optOut: 1,
+  erase: 1,
+  fillWithNotes: 1,
 };
 
-const name = fc.oneof(
-  ...Object.keys(DEEDS).map(each => ({ arbitrary: fc.constant(each), weight: WEIGHTS[each] ?? 4 })),
-);
+/** A life draws on one of these. The short ones reach states that take many related deeds. */
+const HABITS = [
+  Object.keys(DEEDS).join(' '),
+  'checkIn stayOn checkOut undoCheckOut ride deleteRecord undo move deleteVisit clockJump',
+  'checkIn photo share withdraw signOut optOut deletePhoto deleteVisit signal connection wait erase',
+  'checkIn undoCheckOut meal share deletePhoto deleteVisit move backUp restore erase relaunch',
+  'addPark addAttraction merge backfill ride riddenBefore importList undoImport backUp restore',
+];
+
 const mishap = fc.record({
   kind: fc.constantFrom('kill', 'writes', 'reads'),
   after: fc.oneof(fc.nat(1), fc.nat(6), fc.nat(60)),
   times: fc.constantFrom(1, 2, Infinity),
 });
-const step = fc.record({
-  names: fc.oneof(fc.tuple(name), fc.array(name, { minLength: 1, maxLength: 3 })),
-  mishap: fc.option(mishap, { freq: 2 }),
-  seed: fc.noShrink(fc.nat(999_999)),
-});
-const steps = fc.noBias(fc.array(step, { maxLength: 60, size: 'max' }));
+
+function livesOf(habits: string) {
+  const name = fc.oneof(
+    ...habits
+      .split(' ')
+      .map(each => ({ arbitrary: fc.constant(each), weight: WEIGHTS[each] ?? 4 })),
+  );
+  const step = fc.record({
+    names: fc.oneof(fc.tuple(name), fc.array(name, { minLength: 1, maxLength: 3 })),
+    mishap: fc.option(mishap, { freq: 2 }),
+    seed: fc.noShrink(fc.nat(999_999)),
+  });
+  return fc.array(step, { maxLength: 60, size: 'max' });
+}
+
+const lives = fc.noBias(
+  fc.oneof(...HABITS.map((each, index) => ({ arbitrary: livesOf(each), weight: index ? 1 : 4 }))),
+);
 
 afterEach(() => {
   jest.useRealTimers();
@@ -55,7 +86,7 @@ it(
         world.close();
       }
     }
-    await fc.assert(fc.asyncProperty(steps, live), {
+    await fc.assert(fc.asyncProperty(lives, live), {
       numRuns: RUNS,
       seed: SEED,
       includeErrorInReport: true,

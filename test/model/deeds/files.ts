@@ -39,7 +39,6 @@ export const FILE_DEEDS = {
     const added = (memory.imports[`${note}.csv`] = new Set([`credit/${credit.id}`]));
     return {
       inSteps: true,
-      isJob: true,
       run: () => app.importer.commit(),
       effect(facts, seen) {
         const before = { ...facts };
@@ -62,7 +61,6 @@ export const FILE_DEEDS = {
     return (
       receipt && {
         inSteps: true,
-        isJob: true,
         run: () => app.importer.undo(receipt),
         effect(facts) {
           const isKept = {

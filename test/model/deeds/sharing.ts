@@ -10,7 +10,7 @@ async function wishing({ app, any, memory }, isShared: boolean, run) {
   const visit = app.log.visit(visitId);
   const photo = visit.photos.find(each => each.id === id);
   const { state } = app.photoSharing.getState().statusOf(photo);
-  const isOffered = isShared ? state !== 'shared' : state !== 'private';
+  const isOffered = state === 'failed' || isShared === ['private', 'withdrawing'].includes(state);
   return (
     isOffered && {
       isModal: true,
@@ -23,11 +23,23 @@ async function wishing({ app, any, memory }, isShared: boolean, run) {
   );
 }
 
-export const SHARING_DEEDS = {
-  async share(scene) {
-    const { app, label, memory } = scene;
-    if (!app.session.getState().account) {
+/** After it, a queued photo may rightly never be sent. */
+function stranding({ memory }, run) {
+  return {
+    run() {
       memory.wishes = memory.wishes.filter(({ isShared }) => !isShared);
+      return run();
+    },
+  };
+}
+
+export const SHARING_DEEDS = {
+  signOut: scene => stranding(scene, scene.app.session.signOut),
+  optOut: scene => stranding(scene, () => scene.app.photoSharing.setOptIn(false)),
+
+  async share(scene) {
+    const { app, label } = scene;
+    if (!app.session.getState().account) {
       await signIn(app, `${label}@example.com`);
     }
     await app.photoSharing.setOptIn(true);
