@@ -1,9 +1,10 @@
 declare module 'virtual:coastlines' {
+  /** Projected, in a world that is `worldSize` units square. */
   export interface Coastline {
-    box: [west: number, south: number, east: number, north: number];
-    /** `[lat, lng]` pairs as JSON, so that a coast costs nothing until it comes into view. */
-    points: string;
+    box: [left: number, top: number, right: number, bottom: number];
+    /** For SVG. */
+    path: string;
   }
-  const coastlines: Coastline[];
-  export default coastlines;
+  export const worldSize: number;
+  export const coastlines: Coastline[];
 }

@@ -1,5 +1,4 @@
 import { createRequire } from 'node:module';
-import { round } from 'es-toolkit';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -9,6 +8,8 @@ import { longitudeNear } from './longitude.mts';
 
 const JAPAN = '392';
 const ANTARCTICA = '010';
+/** A unit is then about 60 metres in Japan. */
+const WORLD_SIZE = 2 ** 19;
 
 function outlinesOf(scale: string, wanted: (country: unknown) => boolean): Position[][] {
   const atlas: Topology<{ countries: GeometryCollection }> = createRequire(import.meta.url)(
@@ -21,12 +22,17 @@ function outlinesOf(scale: string, wanted: (country: unknown) => boolean): Posit
     .map(([outline]) => outline);
 }
 
-function toCoastline(outline: Position[], digits: number): Coastline {
-  const lats = outline.map(([, lat]) => round(lat, digits));
-  const lngs = outline.map(([lng]) => round(longitudeNear(lng, outline[0][0]), digits));
+function toCoastline(outline: Position[]): Coastline {
+  const toUnits = (turns: number): number => Math.round(WORLD_SIZE * (0.5 + turns));
+  const xs = outline.map(([lng]) => toUnits(longitudeNear(lng, outline[0][0]) / 360));
+  // Mercator, by hand because Leaflet loads only in a browser.
+  const ys = outline.map(([, lat]) =>
+    toUnits(-Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)),
+  );
+  const steps = xs.slice(1).map((x, at) => [x - xs[at], ys[at + 1] - ys[at]]);
   return {
-    box: [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)],
-    points: JSON.stringify(lats.map((lat, at) => [lat, lngs[at]])),
+    box: [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)],
+    path: `M${xs[0]},${ys[0]}l${steps.join()}z`,
   };
 }
 
@@ -40,10 +46,8 @@ export function coastlines(): Plugin {
       handler() {
         const japan = outlinesOf('10m', country => country === JAPAN);
         const rest = outlinesOf('50m', country => country !== JAPAN && country !== ANTARCTICA);
-        return `export default ${JSON.stringify([
-          ...japan.map(outline => toCoastline(outline, 3)),
-          ...rest.map(outline => toCoastline(outline, 2)),
-        ])}`;
+        return `export const worldSize = ${WORLD_SIZE};
+          export const coastlines = ${JSON.stringify([...japan, ...rest].map(toCoastline))};`;
       },
     },
   };

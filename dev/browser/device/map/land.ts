@@ -1,34 +1,30 @@
-import { remove } from 'es-toolkit';
-import L, { type LatLngTuple } from 'leaflet';
-import coastlines from 'virtual:coastlines';
-
-const STYLE = {
-  fillColor: '#212121',
-  fillOpacity: 1,
-  color: '#3A3A3A',
-  weight: 1,
-  interactive: false,
-};
+import L from 'leaflet';
+import { coastlines, worldSize } from 'virtual:coastlines';
 
 /** The world is there three times over, so that the Pacific can be crossed. */
-const SHIFTS = [-360, 0, 360];
+const SHIFTS = [-worldSize, 0, worldSize];
 /** How much is drawn beyond each edge, as a share of the map's size. */
-const MARGIN = 0.5;
+const MARGIN = 1;
 
-/** Adds each coast when it first comes near the view: Leaflet projects all it has at every zoom. */
+function pathIn(from: L.Point, to: L.Point, shift: number): string {
+  const near = coastlines.filter(
+    ({ box: [left, top, right, bottom] }) =>
+      left + shift < to.x && right + shift > from.x && top < to.y && bottom > from.y,
+  );
+  return `<path transform="translate(${shift})" d="${near.map(coast => coast.path).join('')}"/>`;
+}
+
+/** One picture of the coasts near the view. Leaflet's own shapes project each point at each zoom. */
 export function drawLand(map: L.Map): void {
-  const renderer = L.svg({ padding: MARGIN });
-  const waiting = SHIFTS.flatMap(shift => coastlines.map(coast => ({ coast, shift })));
+  const svg = document.createElementNS('http://www.w3.org/2000/svg', 'svg');
+  const overlay = L.svgOverlay(svg, [[0, 0]], { className: 'map-land' });
+  const zoom = L.CRS.EPSG3857.zoom(worldSize);
   map.on('moveend', () => {
     const near = map.getBounds().pad(MARGIN);
-    const arrived = remove(waiting, ({ coast, shift }) => {
-      const [west, south, east, north] = coast.box;
-      return near.intersects(L.latLngBounds([south, west + shift], [north, east + shift]));
-    });
-    for (const { coast, shift } of arrived) {
-      const points: LatLngTuple[] = JSON.parse(coast.points);
-      const outline = points.map(([lat, lng]) => L.latLng(lat, lng + shift));
-      L.polygon(outline, { ...STYLE, renderer }).addTo(map);
-    }
+    const from = map.project(near.getNorthWest(), zoom);
+    const to = map.project(near.getSouthEast(), zoom);
+    svg.setAttribute('viewBox', `${from.x} ${from.y} ${to.x - from.x} ${to.y - from.y}`);
+    svg.innerHTML = SHIFTS.map(shift => pathIn(from, to, shift)).join('');
+    overlay.setBounds(near).addTo(map);
   });
 }

@@ -16,6 +16,16 @@ div:has(> .map) {
   overflow: clip;
 }
 
+.map-land path {
+  fill: #212121;
+  stroke: #3a3a3a;
+  vector-effect: non-scaling-stroke;
+}
+
+.leaflet-map-pane {
+  will-change: transform;
+}
+
 .map-pin,
 .map-cluster {
   position: absolute;
