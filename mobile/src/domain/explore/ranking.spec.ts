@@ -19,7 +19,7 @@ test.each([
   ['jp.twin', { place: 1, among: 3, share: 1 }],
   ['jp.small', { place: 3, among: 3, share: 0.25 }],
   ['jp.lost', { place: 1, among: 4, share: 1 }],
-  ['jp.wheel', { place: 1, among: 1, share: 1 }],
+  ['jp.wheel', null],
   ['jp.unknown', null],
   ['us.giant', null],
 ])('by height, %s ranks %j', (id, rank) => {

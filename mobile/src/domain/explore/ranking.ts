@@ -27,7 +27,7 @@ const measuredInJapan = memoByIdentity((places: Places) =>
 /**
  * Among Japan's attractions of the same genre whose figure is known, so that no Ferris wheel outranks
  * a coaster. An open one is ranked among the open, a closed one among all there have been. Null for
- * an unknown figure, and overseas.
+ * an unknown figure, overseas, and with no other to compare it with.
  */
 export function rankInJapan(places: Places, attraction: Attraction, measure: Measure): Rank | null {
   const own = attraction[measure];
@@ -38,6 +38,9 @@ export function rankInJapan(places: Places, attraction: Attraction, measure: Mea
   const figures = peers
     .filter(peer => attraction.closed || !peer.closed)
     .flatMap(peer => peer[measure] ?? []);
+  if (figures.length === 1) {
+    return null;
+  }
   const ahead = figures.filter(figure => figure > own);
   return { place: ahead.length + 1, among: figures.length, share: own / Math.max(own, ...ahead) };
 }
