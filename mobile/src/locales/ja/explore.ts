@@ -14,9 +14,11 @@ export const explore: Translation<typeof english> = {
     anyGenre: 'すべて',
     parks: 'パーク',
     attractions: 'アトラクション',
+    ridden: '体験済み',
+    unridden: '未体験',
     clearFilters: '条件をクリア',
     parkCount_other: '{{count, number}}パーク',
-    attractionCount_other: '{{count, number}}件',
+    openCount_other: '営業中{{count, number}}件',
     closedCount_other: '営業終了{{count, number}}件',
     noMatch: '見つかりませんでした',
     noMatchHint:

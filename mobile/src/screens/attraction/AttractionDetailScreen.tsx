@@ -12,6 +12,7 @@ import Tag from '../../components/Tag';
 import { isOwn } from '../../domain/places/ownEntries';
 import { useMergedId } from '../../hooks/useExplored';
 import { useFormat } from '../../hooks/useFormat';
+import { useGoBack } from '../../hooks/useGoBack';
 import { usePlaces } from '../../hooks/useLog';
 import type { ScreenProps } from '../../navigation/params';
 import { space } from '../../theme/tokens';
@@ -27,9 +28,20 @@ export default function AttractionDetailScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
   const places = usePlaces();
   const attraction = places.attraction(useMergedId(route.params.attractionId));
   const { id, parkId, genre, closed } = attraction;
+
+  // Going to and fro between a park and its rides must not pile up screens to go back through.
+  function handleOpenPark(): void {
+    const below = navigation.getState().routes.at(-2);
+    if (below?.name === 'ParkDetail') {
+      goBack();
+    } else {
+      navigation.navigate('ParkDetail', { parkId });
+    }
+  }
 
   return (
     <Screen>
@@ -51,7 +63,7 @@ export default function AttractionDetailScreen({
                     icon="map-marker"
                     trailingIcon="chevron-right"
                     label={format.name(places.park(parkId))}
-                    onPress={() => navigation.navigate('ParkDetail', { parkId })}
+                    onPress={handleOpenPark}
                   />
                   {closed && <Tag label={t('common.closed')} color="secondary" />}
                 </ChipRow>

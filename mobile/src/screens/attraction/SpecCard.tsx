@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Card from '../../components/Card';
 import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
@@ -18,6 +18,9 @@ interface SpecCardProps {
   compact?: boolean;
 }
 
+/** Two fit across the narrowest phone, until the text is made larger. */
+const LEAST_WIDTH = 130;
+
 export default function SpecCard({
   label,
   value,
@@ -26,6 +29,8 @@ export default function SpecCard({
   compact,
 }: SpecCardProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = Math.max(width / 3, LEAST_WIDTH * fontScale);
   const place = rank && t('attraction.rank', { place: rank.place });
   const among = rank && t('attraction.among', { among: rank.among });
   const spoken = [label, value ?? UNKNOWN, value && unit, place, among].filter(Boolean).join(' ');
@@ -34,7 +39,7 @@ export default function SpecCard({
       accessible
       role="group"
       aria-label={spoken}
-      style={compact ? styles.compact : styles.card}>
+      style={compact ? styles.compact : [styles.card, { flexBasis }]}>
       <Text variant="section" color="secondary">
         {label}
       </Text>
@@ -66,7 +71,7 @@ export default function SpecCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: '40%', gap: 0, padding: 14 },
+  card: { flexGrow: 1, flexShrink: 1, gap: 0, padding: 14 },
   compact: { gap: 0, padding: 0 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
   rank: { gap: space.sm, paddingTop: space.xs },

@@ -27,8 +27,11 @@ export default function YourRides({ attraction }: YourRidesProps): ReactElement 
   const format = useFormat();
   const navigation = useNavigation();
   const total = timesRidden(useLedger(), attraction.parkId, attraction.id);
-  const history = useHistory();
-  const rides = useMemo(() => history && rideHistoryOf(history, attraction), [history, attraction]);
+  const history = useHistory(total > 0);
+  const rides = useMemo(
+    () => (total > 0 && history ? rideHistoryOf(history, attraction) : null),
+    [total, history, attraction],
+  );
 
   const valueOf = (text: string): ReactElement => (
     <Text variant="detail" style={styles.value}>

@@ -63,18 +63,19 @@ export default function MapWithDrawer({ Canvas }: MapWithDrawerProps): ReactElem
 
   return (
     <Surface tone="dark" style={[styles.screen, { paddingTop: insets.top }]}>
-      <ParkCanvas Canvas={Canvas} view={view} covered={covered} onMove={setView} />
+      <ParkCanvas Canvas={Canvas} covered={covered} onMove={setView} />
       <SearchPill
         label={t('parkPicker.search')}
         value={typed}
         onChangeText={setTyped}
+        onLeave={typed || stop === 'full' ? lower : undefined}
         onFocus={() => setStop('full')}
       />
       <Drawer
         drops={drops}
         stop={stop}
         onStop={next => (next === 'low' ? lower() : setStop(next))}
-        header={<MapSummary title={title} />}
+        header={<MapSummary title={title} showsLegend={!isRaised} />}
         onHeaderHeight={setHeaderHeight}>
         <MapParkList {...list} covered={clearance + (isRaised ? drops[stop] : 0)} />
       </Drawer>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ComponentType, type ReactElement } from 'react';
+import { memo, startTransition, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -15,12 +15,10 @@ import { useParkTexts } from '../park/useParkTexts';
 
 interface ParkCanvasProps extends Pick<MapCanvasProps, 'covered' | 'onMove'> {
   Canvas: ComponentType<MapCanvasProps>;
-  /** Null until the map has said what it shows. */
-  view: Bounds | null;
 }
 
 /** The map itself: a pin for each park, or a cluster where pins would overlap. */
-function ParkCanvas({ Canvas, view, ...canvas }: ParkCanvasProps): ReactElement {
+function ParkCanvas({ Canvas, covered, onMove }: ParkCanvasProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const texts = useParkTexts();
@@ -31,6 +29,13 @@ function ParkCanvas({ Canvas, view, ...canvas }: ParkCanvasProps): ReactElement 
   const places = usePlaces();
   const visits = useVisitCounts();
   const map = parkMapOf(places, showsClosed);
+  const [view, setView] = useState<Bounds | null>(null);
+
+  // The pins never wait for the drawer.
+  function handleMove(bounds: Bounds): void {
+    setView(bounds);
+    startTransition(() => onMove(bounds));
+  }
 
   function markerOf(spot: LocatedPark | Cluster): MapMarker {
     const { id, lat, lng } = spot;
@@ -74,9 +79,10 @@ function ParkCanvas({ Canvas, view, ...canvas }: ParkCanvasProps): ReactElement 
 
   return (
     <Canvas
-      {...canvas}
       focus={focus}
       markers={view ? map.spotsIn(view, width).map(markerOf) : []}
+      covered={covered}
+      onMove={handleMove}
       onMarkerPress={handleMarkerPress}
     />
   );

@@ -16,14 +16,13 @@ interface Listing {
 }
 
 /** The parks that match what is typed, or else those in view, or with no view all of them. */
-export function useListing(typed: string, latestView: Bounds | null): Listing {
+export function useListing(typed: string, view: Bounds | null): Listing {
   const { t } = useTranslation();
   const format = useFormat();
   const showsClosed = useStore(useStores().mapView, state => state.showsClosed);
   const map = parkMapOf(usePlaces(), showsClosed);
-  // Neither the field nor the pins wait for the list.
+  // The field never waits for the list.
   const query = useDeferredValue(typed.trim());
-  const view = useDeferredValue(latestView);
   const parks = useMemo(() => {
     if (query) {
       return map.search(query);

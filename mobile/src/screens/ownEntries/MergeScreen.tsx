@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -34,7 +34,7 @@ export default function MergeScreen({ route }: ScreenProps<'Merge'>): ReactEleme
     const candidates = mergeCandidatesOf(catalog, entry);
     const found = candidates.search(query || entry.name).map(match => match.item);
     // A park's line-up is short enough to look through, and the list of all parks is not.
-    return isAttraction && !query ? uniq([...found, ...candidates.all]) : found;
+    return isAttraction && !query ? uniq([...found, ...sortBy(candidates.all, ['closed'])]) : found;
   }, [catalog, entry, isAttraction, query]);
 
   async function handleChoose(target: Listed): Promise<void> {
@@ -55,9 +55,6 @@ export default function MergeScreen({ route }: ScreenProps<'Merge'>): ReactEleme
 
   return (
     <SheetScreen title={t('ownEntries.mergeTitle')} scrolls={false}>
-      <Text color="secondary" style={styles.intro}>
-        {t('ownEntries.mergeIntro', { name: entry.name })}
-      </Text>
       <SearchField
         label={t(isAttraction ? 'rideForm.search' : 'parkPicker.search')}
         value={typed}
@@ -80,6 +77,11 @@ export default function MergeScreen({ route }: ScreenProps<'Merge'>): ReactEleme
         )}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          query ? null : (
+            <Text color="secondary">{t('ownEntries.mergeIntro', { name: entry.name })}</Text>
+          )
+        }
         ListEmptyComponent={<Text color="secondary">{whyEmpty()}</Text>}
       />
     </SheetScreen>
@@ -87,7 +89,6 @@ export default function MergeScreen({ route }: ScreenProps<'Merge'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  intro: { paddingHorizontal: space.gutter },
-  search: { marginHorizontal: space.gutter, marginVertical: space.md },
+  search: { marginHorizontal: space.gutter, marginTop: space.sm, marginBottom: space.md },
   list: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
 });

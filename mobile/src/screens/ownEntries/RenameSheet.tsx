@@ -1,17 +1,14 @@
-import { GENRES } from '@hanken/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import { choose } from '../../components/feedback/choose';
 import Sheet from '../../components/feedback/Sheet';
 import TextField from '../../components/forms/TextField';
-import { GENRE_ICONS } from '../../components/icons';
-import ListRow from '../../components/ListRow';
 import type { OwnEntry } from '../../domain/explore/likelyMatches';
 import { renameSchema } from '../../domain/explore/ownEdits';
 import { useStores } from '../../hooks/useStores';
+import GenreField from '../ride/GenreField';
 
 interface RenameSheetProps {
   entry: OwnEntry;
@@ -32,16 +29,6 @@ export default function RenameSheet({ entry, onClose }: RenameSheetProps): React
     onClose();
   });
 
-  async function handleGenre(): Promise<void> {
-    const options = GENRES.map(value => ({
-      value,
-      label: t(`genres.${value}`),
-      icon: GENRE_ICONS[value],
-      selected: value === genre.value,
-    }));
-    genre.onChange((await choose(t('rideForm.genre'), options)) ?? genre.value);
-  }
-
   return (
     <Sheet
       title={t('ownEntries.rename')}
@@ -54,14 +41,7 @@ export default function RenameSheet({ entry, onClose }: RenameSheetProps): React
         label={t(genre.value ? 'rideForm.name' : 'parkPicker.name')}
         autoFocus
       />
-      {genre.value && (
-        <ListRow
-          icon={GENRE_ICONS[genre.value]}
-          title={t('rideForm.genre')}
-          subtitle={t(`genres.${genre.value}`)}
-          onPress={handleGenre}
-        />
-      )}
+      {genre.value && <GenreField value={genre.value} onChange={genre.onChange} />}
     </Sheet>
   );
 }

@@ -36,11 +36,11 @@ export default function ParkDetailScreen({
   const format = useFormat();
   const { device, mapView } = useStores();
   const explored = useExplored();
-  const history = useHistory();
   const park = explored.places.park(useMergedId(route.params.parkId));
   const [page, setPage] = useState<ParkPage>('attractions');
   const [isFiltered, setFiltered] = useState(false);
   const [isScrolled, setScrolled] = useState(false);
+  const history = useHistory(page === 'photos');
 
   const { entries } = explored.ledger;
   const lineUp = useMemo(() => lineUpOf(explored, park), [explored, park]);
@@ -65,7 +65,7 @@ export default function ParkDetailScreen({
   const empty = rows ? <EmptyPage page={page} isClosed={park.closed} /> : <Spinner />;
   return (
     <Screen>
-      <TopBar title={isScrolled ? format.name(park) : undefined}>
+      <TopBar title={isScrolled ? format.name(park) : undefined} titleLines={1}>
         <EditEntryButton entryId={park.id} />
         {device.MapCanvas && isLocated(park) && (
           <IconButton

@@ -28,7 +28,7 @@ export default function ParkListItem({ park, row }: ParkListItemProps): ReactEle
       return <Section title={format.line(format.date(row.date, 'year'), visits)} />;
     }
     case 'visit':
-      return <VisitStub entry={row.entry} />;
+      return <VisitStub entry={row.entry} showsPark={false} />;
     case 'day':
       return <Section title={format.date(row.date)} />;
     case 'photos':

@@ -1,4 +1,5 @@
 import { GENRES, type Genre } from '@hanken/contract';
+import { sortBy } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -47,7 +48,7 @@ function FilterChips({ filters, onChange }: FilterChipsProps): ReactElement {
             title: t(`districts.${district}`),
             options: codes.map(scopeOption),
           })),
-          { title: t('search.overseas'), options: countries.map(scopeOption) },
+          { title: t('search.overseas'), options: sortBy(countries.map(scopeOption), ['label']) },
         ]}
         current={filters.scope}
         onClose={close}
@@ -78,6 +79,12 @@ function FilterChips({ filters, onChange }: FilterChipsProps): ReactElement {
     if (genre !== undefined) {
       onChange({ ...filters, genre });
     }
+  }
+
+  function visitedLabel(visited: boolean): string {
+    return filters.genre?.of === 'attraction'
+      ? t(visited ? 'search.ridden' : 'search.unridden')
+      : t(visited ? 'parkStatus.visited' : 'parkStatus.unvisited');
   }
 
   const menus = [
@@ -114,7 +121,7 @@ function FilterChips({ filters, onChange }: FilterChipsProps): ReactElement {
       {[false, true].map(visited => (
         <Chip
           key={String(visited)}
-          label={t(visited ? 'parkStatus.visited' : 'parkStatus.unvisited')}
+          label={visitedLabel(visited)}
           selected={filters.visited === visited}
           onPress={() =>
             onChange({ ...filters, visited: filters.visited === visited ? null : visited })

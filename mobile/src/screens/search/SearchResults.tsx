@@ -62,7 +62,6 @@ function SearchResults({ query, filters, onFilter }: SearchResultsProps): ReactE
   // Told apart, so that the first figure agrees with what a completion says is left.
   const closed = hits.filter(hit => entryOf(hit).closed).length;
   const open = hits.length - closed;
-  const countKey = hits[0]?.kind === 'park' ? 'search.parkCount' : 'search.attractionCount';
   return (
     <FlashList
       ref={list}
@@ -80,7 +79,7 @@ function SearchResults({ query, filters, onFilter }: SearchResultsProps): ReactE
           <View style={styles.count}>
             <Text role="heading" aria-live="polite" variant="section" color="secondary">
               {format.line(
-                open > 0 && t(countKey, { count: open }),
+                open > 0 && t('search.openCount', { count: open }),
                 closed > 0 && t('search.closedCount', { count: closed }),
               )}
             </Text>

@@ -33,6 +33,7 @@ export default function SearchScreen(): ReactElement {
         placeholder={t('search.placeholder')}
         value={typed}
         onChangeText={setTyped}
+        onLeave={isSearching ? leave : undefined}
       />
       <FilterChips filters={filters} onChange={setFilters} />
       {isSearching ? (

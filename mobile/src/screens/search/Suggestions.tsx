@@ -62,14 +62,18 @@ function Suggestions({ onFilter }: SuggestionsProps): ReactElement {
       {around && (
         <Section title={t('search.around', { park: format.name(around.park) })}>
           {around.nearby.map(({ park, km }) => (
-            <ParkLink key={park.id} park={park} km={km} />
+            <ParkLink
+              key={park.id}
+              park={park}
+              subtitle={format.line(format.region(park), `${format.number(km)} km`)}
+            />
           ))}
         </Section>
       )}
       {largest.length > 0 && (
         <Section title={t('search.largest')}>
           {largest.map(park => (
-            <ParkLink key={park.id} park={park} />
+            <ParkLink key={park.id} park={park} subtitle={format.region(park)} />
           ))}
           <Button
             kind="outline"
