@@ -1,16 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { surfaces } from '../../theme/palette';
 import { radius, space, spring } from '../../theme/tokens';
+import FormScroll from '../forms/FormScroll';
+import KeyboardRoom from '../forms/KeyboardRoom';
 import SheetHeader from '../layout/SheetHeader';
 import Surface from '../Surface';
 import Backdrop from './Backdrop';
@@ -66,41 +62,39 @@ export default function Sheet({
   return (
     <>
       <Backdrop shown={shown} onDismiss={handleDismiss} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, { paddingTop: insets.top + space.section }]}>
-        <Animated.View style={[styles.shrink, motion]}>
-          <Surface
-            tone="light"
-            role="dialog"
-            aria-modal
-            onAccessibilityEscape={handleDismiss}
-            aria-label={title}
-            style={[styles.sheet, { paddingBottom: insets.bottom + space.md }]}>
-            <GestureDetector gesture={drag}>
-              <View collapsable={false}>
-                <View style={styles.handle} />
-                <SheetHeader title={title} onClose={handleDismiss} />
-              </View>
-            </GestureDetector>
-            <ScrollView
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </Surface>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <KeyboardRoom>
+        {isCramped => (
+          <Animated.View style={[styles.shrink, !isCramped && styles.lowered, motion]}>
+            <Surface
+              tone="light"
+              role="dialog"
+              aria-modal
+              onAccessibilityEscape={handleDismiss}
+              aria-label={title}
+              style={[styles.sheet, { paddingBottom: insets.bottom + (isCramped ? 0 : space.md) }]}>
+              <GestureDetector gesture={drag}>
+                <View collapsable={false} style={styles.grip}>
+                  <View style={styles.handle} />
+                  {!isCramped && <SheetHeader title={title} onClose={handleDismiss} />}
+                </View>
+              </GestureDetector>
+              <FormScroll bounces={false} contentContainerStyle={styles.content}>
+                {children}
+              </FormScroll>
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </Surface>
+          </Animated.View>
+        )}
+      </KeyboardRoom>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  lowered: { marginTop: space.section },
   shrink: { flexShrink: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  grip: { minHeight: space.lg },
   handle: {
     position: 'absolute',
     top: space.sm,

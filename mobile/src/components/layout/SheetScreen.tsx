@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useGoBack';
 import { radius, space } from '../../theme/tokens';
+import { useToasts } from '../feedback/toast';
+import FormScroll from '../forms/FormScroll';
+import KeyboardRoom from '../forms/KeyboardRoom';
 import Surface from '../Surface';
 import SheetHeader from './SheetHeader';
 
@@ -23,26 +26,32 @@ export default function SheetScreen({
   children,
 }: SheetScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  // The Undo of whatever came before would lie just above this form's Save.
+  useEffect(() => useToasts.setState({ notice: undefined }), []);
   return (
     <Surface tone="dark" style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Surface
-          tone="light"
-          style={[
-            styles.sheet,
-            { marginTop: insets.top + space.md, paddingBottom: insets.bottom },
-          ]}>
-          <SheetHeader title={title} onClose={useGoBack()} />
-          {scrolls ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Surface>
-      </KeyboardAvoidingView>
+      <KeyboardRoom>
+        {isCramped => (
+          <Surface
+            tone="light"
+            style={[
+              styles.sheet,
+              isCramped ? styles.headless : styles.lowered,
+              { paddingBottom: insets.bottom },
+            ]}>
+            {!isCramped && <SheetHeader title={title} onClose={goBack} />}
+            {scrolls ? (
+              <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {footer ? (
+              <View style={[styles.footer, isCramped && styles.slim]}>{footer}</View>
+            ) : null}
+          </Surface>
+        )}
+      </KeyboardRoom>
     </Surface>
   );
 }
@@ -50,6 +59,9 @@ export default function SheetScreen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: { flex: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  lowered: { marginTop: space.md },
+  headless: { paddingTop: space.xs },
   content: { gap: space.gutter, paddingHorizontal: space.gutter, paddingVertical: space.sm },
   footer: { gap: space.xs, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  slim: { paddingVertical: space.xs },
 });
