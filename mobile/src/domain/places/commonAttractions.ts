@@ -21,6 +21,20 @@ const COMMON: CommonAttraction[] = [
   { name: 'Stage show', nameJa: 'ステージショー', genre: 'show' },
 ];
 
+const TELLING_WORDS: CommonAttraction[] = [
+  ...COMMON,
+  { name: 'Coaster', nameJa: 'コースター', genre: 'coaster' },
+  { name: 'Parade', nameJa: 'パレード', genre: 'show' },
+];
+
+/** The genre that a name gives away, if it does. */
+export function genreInName(typed: string): Genre | undefined {
+  const text = foldText(typed);
+  return TELLING_WORDS.find(({ name, nameJa }) =>
+    [name, nameJa].some(word => text.includes(foldText(word))),
+  )?.genre;
+}
+
 /** What most small parks have, for one whose line-up the catalog lacks, less what is added. */
 export function commonAttractionsAt(park: Park, lineUp: readonly Attraction[]): CommonAttraction[] {
   if (lineUp.some(({ id, closed }) => !isOwn(id) && (park.closed || !closed))) {

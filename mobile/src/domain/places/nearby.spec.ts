@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { nearbyParks } from './nearby';
+import { nearbyParks, parksNextDoor } from './nearby';
 
 const HERE = { lat: 35, lng: 139 };
 const north = (km, closed = false) => ({ id: `${km}`, lat: 35 + km / 111.32, lng: 139, closed });
@@ -11,6 +11,12 @@ it('drops closed parks before it takes the ten closest', () => {
     ...range(30, 10, -1).map(km => north(km)),
   ];
   expect(ids(parks)).toEqual(range(11, 21).map(String));
+});
+
+it('finds the open parks within a walk of another', () => {
+  const parks = [north(0), north(2.5), north(1.5), north(0.5, true), north(0.9)];
+  expect(parksNextDoor(parks, parks[0]).map(({ id }) => id)).toEqual(['0.9', '1.5']);
+  expect(parksNextDoor(parks, { id: 'own', lat: null, lng: null })).toEqual([]);
 });
 
 it('stops at 50 km, and skips a park with no point', () => {

@@ -8,7 +8,7 @@ const time = z.iso.time({ precision: -1 }).nullable();
 const note = textField(LIMITS.note, 'rules.noteTooLong');
 
 export const rideInputSchema = z.object({
-  attractionId: z.string().min(1, 'rules.attractionMissing'),
+  attractionId: z.string().min(1),
   count: numberField(LIMITS.count, 'rules.count'),
   waitMin: optionalNumberField(LIMITS.waitMin, 'rules.waitMin'),
   seat: textField(LIMITS.seat, 'rules.seatTooLong'),

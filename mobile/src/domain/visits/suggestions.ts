@@ -1,4 +1,7 @@
+import { uniq, uniqBy } from 'es-toolkit';
+import { memoByIdentity } from '../memo';
 import type { Places } from '../places/places';
+import { foldText } from '../search/fold';
 import { countsByAttraction } from './timeline';
 import type { MealLog, Visit } from './visit';
 
@@ -21,48 +24,42 @@ export function usualRides(
     .map(({ id }) => id);
 }
 
-/** The first few distinct values, so that a long history is rarely walked to its end. */
-function firstDistinct<T>(
-  history: readonly Visit[],
-  valuesOf: (visit: Visit) => T[],
-  keyOf: (value: T) => string,
-): T[] {
-  const found = new Map<string, T>();
-  for (const visit of history) {
-    for (const value of valuesOf(visit)) {
-      if (found.size === SUGGESTIONS) {
-        return [...found.values()];
-      }
-      found.set(keyOf(value), found.get(keyOf(value)) ?? value);
-    }
-  }
-  return [...found.values()];
-}
+/** Newest first, as are the suggestions. */
+type History = readonly Visit[];
 
-const contains = (text: string, typed: string): boolean =>
-  text.toLowerCase().includes(typed.trim().toLowerCase());
-
-/** From a history that is newest first, as are the results. */
-export function earlierCompanions(
-  history: readonly Visit[],
-  chosen: string[],
-  typed: string,
-): string[] {
-  return firstDistinct(
-    history,
-    visit => visit.companions.filter(name => !chosen.includes(name) && contains(name, typed)),
-    name => name,
+const distinctMeals = (history: History): MealLog[] =>
+  uniqBy(
+    history.flatMap(visit => visit.meals),
+    meal => meal.item,
   );
+
+const mealsOf = memoByIdentity((history: History) =>
+  distinctMeals(history).map(meal => ({ meal, key: foldText(meal.item) })),
+);
+const companionsOf = memoByIdentity((history: History) =>
+  uniq(history.flatMap(visit => visit.companions)).map(name => ({ name, key: foldText(name) })),
+);
+
+/** On a romaji keyboard, `ちゅｒ` is on its way to `ちゅろ`. */
+const UNFINISHED_KANA = /([ぁ-ゖー])[a-zａ-ｚ]{1,2}$/;
+const keyOf = (typed: string): string => foldText(typed.replace(UNFINISHED_KANA, '$1'));
+
+export function earlierCompanions(history: History, chosen: string[], typed: string): string[] {
+  const wanted = keyOf(typed);
+  return companionsOf(history)
+    .filter(({ name, key }) => key.includes(wanted) && !chosen.includes(name))
+    .slice(0, SUGGESTIONS)
+    .map(({ name }) => name);
 }
 
 /** With nothing typed, what was eaten at this park; then whatever matches, from any park. */
-export function earlierMeals(history: readonly Visit[], parkId: string, typed: string): MealLog[] {
-  return firstDistinct(
-    history,
-    visit =>
-      typed === '' && visit.parkId !== parkId
-        ? []
-        : visit.meals.filter(({ item }) => item !== typed && contains(item, typed)),
-    meal => meal.item,
-  );
+export function earlierMeals(history: History, parkId: string, typed: string): MealLog[] {
+  if (typed === '') {
+    return distinctMeals(history.filter(visit => visit.parkId === parkId)).slice(0, SUGGESTIONS);
+  }
+  const wanted = keyOf(typed);
+  return mealsOf(history)
+    .filter(({ meal, key }) => key.includes(wanted) && meal.item !== typed)
+    .slice(0, SUGGESTIONS)
+    .map(({ meal }) => meal);
 }

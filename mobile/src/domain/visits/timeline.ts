@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { compareText } from '../text';
-import { MINUTE, type Instant } from '../time';
+import { MINUTE, toInstant, type Instant } from '../time';
 import type { MealLog, NoteEntry, Photo, RideLog, Visit } from './visit';
 
 export type TimelineItem = { id: string; at: Instant } & (
@@ -46,6 +46,43 @@ export function timelineOf({ rides, meals, notes, photos }: Visit): TimelineItem
     }
   }
   return timeline;
+}
+
+/** Whether all its records come after its exit, as when they were logged from home as "now". */
+export function wasLoggedAfterExit(visit: Visit): boolean {
+  const [first] = timelineOf(visit);
+  return first !== undefined && visit.exitAt !== null && first.at > visit.exitAt;
+}
+
+/** Spaces the timeline evenly between entry and exit, in the order that it has. */
+export function spreadOverVisit(visit: Visit): Visit {
+  if (visit.exitAt === null) {
+    return visit;
+  }
+  const items = timelineOf(visit);
+  const entry = Date.parse(visit.entryAt);
+  const step = (Date.parse(visit.exitAt) - entry) / (items.length + 1);
+  const times: Record<string, Instant> = {};
+  items.forEach((item, index) => {
+    for (const { id } of [item, ...photosIn(item)]) {
+      times[id] = toInstant(entry + (index + 1) * step);
+    }
+  });
+  const move = <T extends { id: string }>(record: T): T => ({ ...record, at: times[record.id] });
+  return {
+    ...visit,
+    rides: visit.rides.map(move),
+    meals: visit.meals.map(move),
+    notes: visit.notes.map(move),
+    photos: visit.photos.map(photo => ({ ...photo, takenAt: times[photo.id] })),
+  };
+}
+
+export function photosIn(item: TimelineItem): Photo[] {
+  if (item.kind === 'meal' && item.photo) {
+    return [item.photo];
+  }
+  return item.kind === 'photos' ? item.photos : [];
 }
 
 export function rideCountOf(visit: Visit): number {

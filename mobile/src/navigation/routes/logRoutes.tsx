@@ -12,7 +12,7 @@ export type LogParams = {
   History: undefined;
   VisitDetail: { visitId: string };
   /** Without a record's id, a form adds one. */
-  RideForm: { visitId: string; rideId?: string };
+  RideForm: { visitId: string; rideId?: string; attractionId?: string };
   MealForm: { visitId: string; mealId?: string };
   NoteForm: { visitId: string; noteId?: string };
   PhotoViewer: { visitId: string; photoId: string };

@@ -11,10 +11,15 @@ import { useStores } from '../../hooks/useStores';
 
 interface AddParkSheetProps {
   name: string;
+  actionLabel: string;
   onClose: (parkId?: string) => void;
 }
 
-export default function AddParkSheet({ name, onClose }: AddParkSheetProps): ReactElement {
+export default function AddParkSheet({
+  name,
+  actionLabel,
+  onClose,
+}: AddParkSheetProps): ReactElement {
   const { t } = useTranslation();
   const { catalog } = useStores();
   const { control, formState, handleSubmit } = useForm({
@@ -27,7 +32,7 @@ export default function AddParkSheet({ name, onClose }: AddParkSheetProps): Reac
       title={t('parkPicker.add')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.add')} onPress={handleAdd} />}>
+      footer={<Button label={actionLabel} onPress={handleAdd} />}>
       <TextField
         control={control}
         name="name"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import SheetScreen from '../../components/layout/SheetScreen';
 import type { Park } from '../../domain/places/places';
 import type { ScreenProps } from '../../navigation/params';
+import AfterMidnight from './AfterMidnight';
 import ParkSearch from './ParkSearch';
 import { useCheckIn } from './useCheckIn';
 import { useNearby } from './useNearby';
@@ -12,8 +13,8 @@ export default function ParkPickerScreen({ navigation }: ScreenProps<'ParkPicker
   const nearby = useNearby();
   const checkIn = useCheckIn();
 
-  async function handleChoose(park: Park): Promise<void> {
-    const visitId = await checkIn(park);
+  async function handleChoose(park: Park, isJustAdded?: boolean): Promise<void> {
+    const visitId = await checkIn(park, { isConfirmed: isJustAdded });
     if (visitId) {
       navigation.replace('VisitDetail', { visitId });
     }
@@ -21,7 +22,9 @@ export default function ParkPickerScreen({ navigation }: ScreenProps<'ParkPicker
 
   return (
     <SheetScreen title={t('parkPicker.title')} scrolls={false}>
-      <ParkSearch nearby={nearby} onChoose={handleChoose} />
+      <ParkSearch nearby={nearby} addLabel={t('parkPicker.addAndCheckIn')} onChoose={handleChoose}>
+        <AfterMidnight onBackfill={() => navigation.replace('PastVisitForm', {})} />
+      </ParkSearch>
     </SheetScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
@@ -13,7 +13,7 @@ interface ParkRowProps {
   onChoose: (park: Park) => unknown;
 }
 
-export default function ParkRow({ park, km, onChoose }: ParkRowProps): ReactElement {
+function ParkRow({ park, km, onChoose }: ParkRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const count = useLedger().parks[park.id]?.visits ?? 0;
@@ -30,3 +30,5 @@ export default function ParkRow({ park, km, onChoose }: ParkRowProps): ReactElem
     />
   );
 }
+
+export default memo(ParkRow);

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { present } from '../../components/feedback/overlays';
@@ -20,9 +20,12 @@ import type { Nearby } from './useNearby';
 
 interface ParkSearchProps {
   includesClosed?: boolean;
-  /** Heads the list while nothing is typed. */
   nearby?: Nearby;
-  onChoose: (park: Park) => unknown;
+  /** The button that adds a missing park, and chooses it. */
+  addLabel: string;
+  onChoose: (park: Park, isJustAdded?: boolean) => unknown;
+  /** Heads the list while nothing is typed. */
+  children: ReactNode;
 }
 
 const isOpen = (park: Park): boolean => !park.closed;
@@ -33,7 +36,9 @@ const fullMatcherOf = memoByIdentity(({ parks }: Places) => createMatcher(parks)
 export default function ParkSearch({
   includesClosed,
   nearby,
+  addLabel,
   onChoose,
+  children,
 }: ParkSearchProps): ReactElement {
   const { t } = useTranslation();
   const { catalog } = useStores();
@@ -55,9 +60,11 @@ export default function ParkSearch({
   }, [query, includesClosed, places, entries, nearbyParks]);
 
   async function handleAdd(): Promise<void> {
-    const parkId = await present<string>(close => <AddParkSheet name={query} onClose={close} />);
+    const parkId = await present<string>(close => (
+      <AddParkSheet name={query} actionLabel={addLabel} onClose={close} />
+    ));
     if (parkId) {
-      await onChoose(catalog.getState().places.park(parkId));
+      await onChoose(catalog.getState().places.park(parkId), true);
     }
   }
 
@@ -73,17 +80,14 @@ export default function ParkSearch({
         data={parks}
         keyExtractor={park => park.id}
         renderItem={({ item }) => <ParkRow park={item} onChoose={onChoose} />}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           query ? null : (
             <>
+              {children}
               {nearby && <NearbyParks nearby={nearby} onChoose={onChoose} />}
-              {includesClosed && (
-                <Text variant="detail" color="secondary">
-                  {t('pastVisit.parkHint')}
-                </Text>
-              )}
               {parks.length > 0 && <Section title={t('parkPicker.recent')} />}
             </>
           )

@@ -5,15 +5,20 @@ import { toInstant } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
 import { useStores } from '../../hooks/useStores';
 
+type CheckIn = (park: Park, options?: { isConfirmed?: boolean }) => Promise<string | null>;
+
 /** Asks once, then checks in. Gives the new visit's id, or null when the user thinks better of it. */
-export function useCheckIn(): (park: Park) => Promise<string | null> {
+export function useCheckIn(): CheckIn {
   const { t } = useTranslation();
   const format = useFormat();
   const { log, catalog, visits } = useStores();
 
-  return async park => {
+  return async (park, { isConfirmed } = {}) => {
     await log.closeOverdue();
     const { active } = log.getState();
+    if (isConfirmed && !active) {
+      return visits.checkIn(park.id);
+    }
     const name = format.name(park);
     const isSure = await confirm(
       active
@@ -32,6 +37,9 @@ export function useCheckIn(): (park: Park) => Promise<string | null> {
             confirmLabel: t('checkIn.action'),
           },
     );
-    return isSure ? visits.checkIn(park.id, { leaving: active?.id }) : null;
+    // Whoever came along to the first park comes along to the next.
+    return isSure
+      ? visits.checkIn(park.id, { leaving: active?.id, companions: active?.companions })
+      : null;
   };
 }

@@ -63,9 +63,7 @@ function VisitStub({ entry, showsYear, showsPark = true }: VisitStubProps): Reac
       </View>
       <TearLine vertical notch={6} behind={palette.ground} />
       <View style={styles.texts}>
-        <Text variant="strong" numberOfLines={2}>
-          {showsPark ? name : times}
-        </Text>
+        <Text variant="strong">{showsPark ? name : times}</Text>
         <Text variant="detail" color="secondary">
           {summary}
         </Text>

@@ -40,7 +40,9 @@ export default function ActiveTicket({ visit }: ActiveTicketProps): ReactElement
           </Text>
           <Icon name="chevron-right" color="secondary" />
         </View>
-        <Text variant="headline">{park}</Text>
+        <Text variant="headline" numberOfLines={2}>
+          {park}
+        </Text>
         <ElapsedTime since={visit.entryAt} />
         <DaySoFar />
       </Touchable>

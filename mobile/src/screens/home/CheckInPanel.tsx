@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import Chip from '../../components/Chip';
-import ChipRow from '../../components/ChipRow';
 import { showUndo } from '../../components/feedback/toast';
 import type { Park } from '../../domain/places/places';
 import { parksByRecency } from '../../domain/progress/totals';
@@ -11,8 +9,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLedger, usePlaces } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import LastVisitOffer from './LastVisitOffer';
+import ParkChips from './ParkChips';
 
-const RECENT_PARKS = 3;
+const RECENT_PARKS = 5;
 
 export default function CheckInPanel(): ReactElement {
   const { t } = useTranslation();
@@ -37,20 +36,7 @@ export default function CheckInPanel(): ReactElement {
         label={t('checkIn.action')}
         onPress={() => navigation.navigate('ParkPicker')}
       />
-      {parks.length > 0 && (
-        <ChipRow>
-          {parks.map(park => (
-            <Chip
-              key={park.id}
-              icon="lightning-bolt"
-              iconColor="accent"
-              label={format.name(park)}
-              aria-label={t('checkIn.at', { park: format.name(park) })}
-              onPress={() => handleQuickCheckIn(park)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {parks.length > 0 && <ParkChips parks={parks} onCheckIn={handleQuickCheckIn} />}
       {entries.length > 0 && <LastVisitOffer visitId={entries[0].id} />}
     </>
   );

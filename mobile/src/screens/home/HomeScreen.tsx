@@ -13,6 +13,7 @@ import ActiveTicket from './ActiveTicket';
 import CheckInPanel from './CheckInPanel';
 import FaultNotice from './FaultNotice';
 import LevelChip from './LevelChip';
+import ParkHop from './ParkHop';
 import RecentVisits from './RecentVisits';
 import RideAgain from './RideAgain';
 import { useActive } from './useActive';
@@ -21,8 +22,10 @@ export default function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const visit = useActive(active => pick(active, ['id', 'parkId', 'entryAt', 'queue']));
   useKeptMeal();
+  // The key starts each visit at the top, where its ticket is.
   return (
     <TabScreen
+      key={visit?.id}
       title={t(visit ? 'home.today' : 'common.appName')}
       overTitle={<Celebration />}
       accessory={<LevelChip />}>
@@ -33,6 +36,7 @@ export default function HomeScreen(): ReactElement {
           <ActiveTicket visit={visit} />
           {visit.queue && <QueueTimer visitId={visit.id} queue={visit.queue} />}
           <RideAgain visitId={visit.id} />
+          <ParkHop parkId={visit.parkId} />
         </>
       ) : (
         <>

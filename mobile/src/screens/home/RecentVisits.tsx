@@ -20,6 +20,7 @@ function RecentVisits(): ReactElement | null {
     .slice(0, RECENT_VISITS + 1)
     .filter(({ id }) => id !== activeId)
     .slice(0, RECENT_VISITS);
+  const thisYear = String(new Date().getFullYear());
 
   if (entries.length === 0) {
     return (
@@ -29,7 +30,7 @@ function RecentVisits(): ReactElement | null {
   return recent.length === 0 ? null : (
     <Section title={t('home.recentVisits')}>
       {recent.map(entry => (
-        <VisitStub key={entry.id} entry={entry} />
+        <VisitStub key={entry.id} entry={entry} showsYear={!entry.date.startsWith(thisYear)} />
       ))}
       <ListRow
         icon="history"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -18,6 +19,7 @@ interface RideAgainRowProps {
 
 function RideAgainRow({ visitId, attractionId }: RideAgainRowProps): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const name = useFormat().name(usePlaces().attraction(attractionId));
   const logRide = useLogRide(visitId);
   const startWaiting = useStartWaiting(visitId);
@@ -32,7 +34,8 @@ function RideAgainRow({ visitId, attractionId }: RideAgainRowProps): ReactElemen
       <ListRow
         title={name}
         subtitle={t(ride.today ? 'home.todayAndInAll' : 'home.inAll', ride)}
-        highlight={ride.isQueued ? 'accent' : undefined}>
+        highlight={ride.isQueued ? 'accent' : undefined}
+        onPress={() => navigation.navigate('RideForm', { visitId, attractionId })}>
         <IconButton
           icon="timer-sand"
           label={t('queue.startFor', { name })}

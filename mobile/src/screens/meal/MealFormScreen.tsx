@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import Chip from '../../components/Chip';
 import { showToast } from '../../components/feedback/toast';
+import ChipStrip from '../../components/forms/ChipStrip';
 import TextField from '../../components/forms/TextField';
 import SheetScreen from '../../components/layout/SheetScreen';
 import { mealInputSchema, within, type MealDraft } from '../../domain/visits/inputs';
@@ -19,6 +20,7 @@ import RecordTime from '../visit/RecordTime';
 import { useEditedRecord } from '../visit/useEditedRecord';
 import { withVisit, type VisitScreenProps } from '../visit/withVisit';
 import MealPhotoField from './MealPhotoField';
+import { useMealPhoto } from './useMealPhoto';
 
 const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 
@@ -39,20 +41,22 @@ function MealFormScreen({ visit, params }: VisitScreenProps<'MealForm'>): ReactE
     const { kept } = mealDraft.getState();
     return kept?.mealId === id ? kept.draft : null;
   });
-  const { control, formState, handleSubmit, setValue, watch } = useForm({
+  const { control, formState, getValues, handleSubmit, setFocus, setValue, watch } = useForm({
     resolver: zodResolver(within(visit, Date.now, mealInputSchema)),
     defaultValues: keptDraft ?? draftOf(visit, stored),
   });
   const draft = watch();
   const time = useController({ control, name: 'time' });
   const earlier = earlierMeals(useStore(log, log.history), visit.parkId, draft.item);
-  const leave = useLeaveGuard(formState.isDirty || keptDraft !== null);
+  const photo = useMealPhoto(visit.id, id, { getValues, setValue });
+  const leave = useLeaveGuard(formState.isDirty || photo.isPicking || keptDraft !== null);
 
-  const handleSave = handleSubmit(async input => {
+  const save = handleSubmit(async input => {
     await timeline.saveMeal(visit.id, id, input);
     showToast({ message: t('record.saved') });
     leave();
   });
+  const handleSave = (): Promise<void> => photo.arrived().then(() => save());
 
   function handleRepeat(meal: MealLog): void {
     setValue('item', meal.item, AS_TYPED);
@@ -71,14 +75,12 @@ function MealFormScreen({ visit, params }: VisitScreenProps<'MealForm'>): ReactE
         label={t('mealForm.item')}
         placeholder={t('mealForm.itemHint')}
         autoFocus={!params.mealId}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('priceYen')}
       />
       {earlier.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.earlier}
-          contentContainerStyle={styles.chips}>
+        <ChipStrip style={styles.earlier}>
           {earlier.map(meal => (
             <Chip
               key={meal.item}
@@ -87,7 +89,7 @@ function MealFormScreen({ visit, params }: VisitScreenProps<'MealForm'>): ReactE
               onPress={() => handleRepeat(meal)}
             />
           ))}
-        </ScrollView>
+        </ChipStrip>
       )}
       <TextField
         control={control}
@@ -97,10 +99,10 @@ function MealFormScreen({ visit, params }: VisitScreenProps<'MealForm'>): ReactE
         inputMode="numeric"
       />
       <MealPhotoField
-        visitId={visit.id}
-        mealId={id}
-        draft={draft}
-        onChange={photo => setValue('photo', photo, { shouldDirty: true })}
+        photo={draft.photo}
+        isPicking={photo.isPicking}
+        onPick={photo.pick}
+        onRemove={() => setValue('photo', null, { shouldDirty: true })}
       />
       <RecordTime visit={visit} storedAt={stored?.at} controller={time} />
     </SheetScreen>
@@ -110,6 +112,5 @@ function MealFormScreen({ visit, params }: VisitScreenProps<'MealForm'>): ReactE
 export default withVisit(MealFormScreen);
 
 const styles = StyleSheet.create({
-  earlier: { flexGrow: 0, marginHorizontal: -space.gutter, marginTop: -space.sm },
-  chips: { gap: space.sm, paddingHorizontal: space.gutter },
+  earlier: { marginTop: -space.sm },
 });

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import Button from '../../components/Button';
 import { confirm } from '../../components/feedback/confirm';
 import SheetScreen from '../../components/layout/SheetScreen';
 import ListRow from '../../components/ListRow';
@@ -18,6 +17,8 @@ import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/params';
 import { space } from '../../theme/tokens';
 import ParkSearch from '../checkIn/ParkSearch';
+import CommonAttractions from '../park/CommonAttractions';
+import SaveAndAddButtons from '../visit/SaveAndAddButtons';
 import TimesFields from '../visit/TimesFields';
 import { timesResolver } from '../visit/timesResolver';
 import RideChoices from './RideChoices';
@@ -38,7 +39,7 @@ export default function PastVisitScreen({
   const [isChoosing, setChoosing] = useState(parkId === '');
   const [added, setAdded] = useState<string[]>([]);
   const park = usePlaces().park(parkId);
-  const { formState, handleSubmit, reset, watch } = useForm<PastVisitInput>({
+  const { formState, getValues, handleSubmit, reset, watch } = useForm<PastVisitInput>({
     defaultValues: { ...NOTHING_YET, entry: suggestedEntry(park, Date.now()) },
     resolver: timesResolver(times => checkPastVisit(park, times, Date.now())),
   });
@@ -48,7 +49,7 @@ export default function PastVisitScreen({
   const date = datePart(draft.entry);
 
   function handleChange(changes: Partial<PastVisitInput>): void {
-    reset({ ...draft, ...changes }, { keepDefaultValues: true });
+    reset({ ...getValues(), ...changes }, { keepDefaultValues: true });
   }
 
   function handlePark(chosen: Park): void {
@@ -92,7 +93,11 @@ export default function PastVisitScreen({
   if (isChoosing) {
     return (
       <SheetScreen title={t('pastVisit.title')} scrolls={false}>
-        <ParkSearch includesClosed onChoose={handlePark} />
+        <ParkSearch includesClosed addLabel={t('common.add')} onChoose={handlePark}>
+          <Text variant="detail" color="secondary">
+            {t('pastVisit.parkHint')}
+          </Text>
+        </ParkSearch>
       </SheetScreen>
     );
   }
@@ -100,17 +105,7 @@ export default function PastVisitScreen({
     <SheetScreen
       title={t('pastVisit.title')}
       scrolls={false}
-      footer={
-        <View style={styles.buttons}>
-          <Button
-            kind="outline"
-            label={t('pastVisit.saveAndAdd')}
-            onPress={handleSaveAndAdd}
-            style={styles.another}
-          />
-          <Button label={t('common.save')} onPress={handleSave} style={styles.save} />
-        </View>
-      }>
+      footer={<SaveAndAddButtons onSave={handleSave} onSaveAndAdd={handleSaveAndAdd} />}>
       {/* The key starts the next visit's form at its top. */}
       <ScrollView key={visitId} contentContainerStyle={styles.form}>
         {added.length > 0 && (
@@ -138,6 +133,10 @@ export default function PastVisitScreen({
           value={draft.attractionIds}
           onChange={attractionIds => handleChange({ attractionIds })}
         />
+        <CommonAttractions
+          parkId={parkId}
+          onAdd={id => handleChange({ attractionIds: [...getValues('attractionIds'), id] })}
+        />
       </ScrollView>
     </SheetScreen>
   );
@@ -145,7 +144,4 @@ export default function PastVisitScreen({
 
 const styles = StyleSheet.create({
   form: { gap: space.lg, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  another: { flexShrink: 1 },
-  save: { flexGrow: 1, minWidth: 96 },
 });

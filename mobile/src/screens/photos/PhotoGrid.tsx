@@ -14,12 +14,13 @@ export default function PhotoGrid({ photos }: PhotoGridProps): ReactElement {
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <Thumbnail
-          key={photo.id}
-          photo={photo}
-          label={t('photos.open', { number: index + 1 })}
-          style={styles.thumbnail}
-        />
+        <View key={photo.id} style={styles.cell}>
+          <Thumbnail
+            photo={photo}
+            label={t('photos.open', { number: index + 1 })}
+            style={styles.thumbnail}
+          />
+        </View>
       ))}
     </View>
   );
@@ -27,5 +28,6 @@ export default function PhotoGrid({ photos }: PhotoGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  thumbnail: { width: 110, height: 84 },
+  cell: { width: '47%', maxWidth: 110 },
+  thumbnail: { width: '100%', aspectRatio: 4 / 3 },
 });

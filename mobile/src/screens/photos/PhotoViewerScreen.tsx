@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../components/feedback/confirm';
 import IconButton from '../../components/IconButton';
+import IconDisc from '../../components/IconDisc';
 import type { Photo } from '../../domain/visits/visit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -11,6 +12,7 @@ import SharePanel from '../community/SharePanel';
 import { useGuardedEdit } from '../visit/useGuardedEdit';
 import { withVisit, type VisitScreenProps } from '../visit/withVisit';
 import Gallery from './Gallery';
+import PhotoTime from './PhotoTime';
 
 function PhotoViewerScreen({ visit, params }: VisitScreenProps<'PhotoViewer'>): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ function PhotoViewerScreen({ visit, params }: VisitScreenProps<'PhotoViewer'>): 
   const { photoFiles, photoSharing, timeline } = useStores();
 
   async function handleDelete(photo: Photo): Promise<void> {
-    const isShared = photoSharing.getState().statusOf(photo).state === 'shared';
+    const isShared = ['shared', 'hidden'].includes(photoSharing.getState().statusOf(photo).state);
     const message = t(isShared ? 'sharing.deleteMessage' : 'photos.deleteMessage');
     const question = { title: t('photos.deleteTitle'), message };
     if (await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true })) {
@@ -42,11 +44,19 @@ function PhotoViewerScreen({ visit, params }: VisitScreenProps<'PhotoViewer'>): 
         format.line(format.date(visit.date, 'short'), format.time(takenAt, visit.timeZone))
       }
       renderAction={photo => (
-        <IconButton
-          icon="trash-can-outline"
-          label={t('photos.delete')}
-          onPress={guarded(() => handleDelete(photo))}
-        />
+        <>
+          {/* A meal's photo takes the meal's time. */}
+          {!visit.meals.some(meal => meal.photoId === photo.id) && (
+            <PhotoTime visit={visit} photos={[photo]} aria-label={t('photos.changeTime')}>
+              <IconDisc icon="clock-edit-outline" kind="plain" />
+            </PhotoTime>
+          )}
+          <IconButton
+            icon="trash-can-outline"
+            label={t('photos.delete')}
+            onPress={guarded(() => handleDelete(photo))}
+          />
+        </>
       )}
       renderPanel={photo => <SharePanel visit={visit} photo={photo} />}
     />

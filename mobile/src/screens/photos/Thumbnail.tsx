@@ -11,7 +11,7 @@ import type { Photo } from '../../domain/visits/visit';
 import { useFormat } from '../../hooks/useFormat';
 import { useStores } from '../../hooks/useStores';
 import { radius, space } from '../../theme/tokens';
-import { SHARE_MARKS, useShareStatus } from '../community/useShareStatus';
+import { SHARE_MARKS, useStatusOf } from '../community/useShareStatus';
 
 interface ThumbnailProps {
   photo: Photo;
@@ -32,7 +32,7 @@ export default function Thumbnail({
   const format = useFormat();
   const navigation = useNavigation();
   const { photoFiles } = useStores();
-  const { state } = useShareStatus()(photo);
+  const { state } = useStatusOf(photo);
   const stateName = state !== 'private' && t(`sharing.states.${state}`);
   return (
     <Touchable

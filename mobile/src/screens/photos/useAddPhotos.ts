@@ -10,10 +10,13 @@ import { usePickPhotos } from './usePickPhotos';
 
 const PHOTOS_AT_ONCE = 20;
 
-export function useAddPhotos(visitId: string): () => Promise<void> {
+export function useAddPhotos(visitId: string): {
+  addPhotos: () => Promise<void>;
+  isPicking: boolean;
+} {
   const { t } = useTranslation();
   const { timeline, photoFiles } = useStores();
-  const pickPhotos = usePickPhotos();
+  const { pickPhotos, isPicking } = usePickPhotos();
   const requirePro = useRequirePro();
 
   /** A picture from the camera exists nowhere else, so it is given up only when the user says so. */
@@ -35,10 +38,12 @@ export function useAddPhotos(visitId: string): () => Promise<void> {
     }
   }
 
-  return async () => {
+  async function addPhotos(): Promise<void> {
     const files = await pickPhotos(PHOTOS_AT_ONCE);
     if (files.length > 0) {
       await save(files);
     }
-  };
+  }
+
+  return { addPhotos, isPicking };
 }

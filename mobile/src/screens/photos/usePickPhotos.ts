@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { choose } from '../../components/feedback/choose';
@@ -9,11 +10,16 @@ import type { PhotoFile } from '../../domain/visits/inputs';
 import { useStores } from '../../hooks/useStores';
 
 /** Asks for the camera or the library, and gives the pictures once they are in app storage. */
-export function usePickPhotos(): (limit: number) => Promise<PhotoFile[]> {
+export function usePickPhotos(): {
+  pickPhotos: (limit: number) => Promise<PhotoFile[]>;
+  /** Copying many pictures takes seconds. */
+  isPicking: boolean;
+} {
   const { t } = useTranslation();
   const { device, photoFiles } = useStores();
+  const [isPicking, setPicking] = useState(false);
 
-  return async limit => {
+  async function pickPhotos(limit: number): Promise<PhotoFile[]> {
     const source = await choose<PhotoSource>(t('photos.add'), [
       // iOS reports no error when the camera is refused: its preview is just black.
       {
@@ -27,6 +33,7 @@ export function usePickPhotos(): (limit: number) => Promise<PhotoFile[]> {
     if (!source) {
       return [];
     }
+    setPicking(true);
     try {
       const { files, failures } = await photoFiles.pick(source, limit);
       failures.slice(0, 1).forEach(reportError);
@@ -38,6 +45,10 @@ export function usePickPhotos(): (limit: number) => Promise<PhotoFile[]> {
       const action = { label: t('common.openSettings'), onPress: () => device.openSettings() };
       showToast({ message: describeError(error), isError: true, action });
       return [];
+    } finally {
+      setPicking(false);
     }
-  };
+  }
+
+  return { pickPhotos, isPicking };
 }

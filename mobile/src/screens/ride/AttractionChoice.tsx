@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import IconButton from '../../components/IconButton';
 import { GENRE_ICONS } from '../../components/icons';
 import ListRow from '../../components/ListRow';
-import Tag from '../../components/Tag';
 import type { Attraction } from '../../domain/places/places';
 import { useFormat } from '../../hooks/useFormat';
+import { useStores } from '../../hooks/useStores';
 
 export interface AttractionShortcuts {
   onQuickSave?: (attractionId: string) => Promise<void>;
@@ -16,12 +17,14 @@ interface AttractionChoiceProps extends AttractionShortcuts {
   attraction: Attraction;
   /** How often the user has ridden it. */
   count: number;
+  countInVisit?: number;
   onChoose: (attractionId: string) => void;
 }
 
 function AttractionChoice({
   attraction,
   count,
+  countInVisit,
   onChoose,
   onQuickSave,
   onStartWaiting,
@@ -30,15 +33,19 @@ function AttractionChoice({
   const format = useFormat();
   const { id, genre, closed } = attraction;
   const name = format.name(attraction);
+  const isCredit = useStore(useStores().credits, credits => id in credits);
+  const unlogged = t(isCredit ? 'attraction.riddenBefore' : 'rideForm.notRidden');
+  const mark = closed ? 'cancel' : GENRE_ICONS[genre];
+  const ever = count > 0 ? t('rideForm.ridden', { count }) : unlogged;
   return (
     <ListRow
-      icon={GENRE_ICONS[genre]}
+      icon={countInVisit ? 'check-circle' : mark}
       title={name}
       subtitle={format.line(
         t(`genres.${genre}`),
-        count > 0 ? t('rideForm.ridden', { count }) : t('rideForm.notRidden'),
+        closed && t('common.closed'),
+        countInVisit ? t('rideForm.inVisit', { times: countInVisit }) : ever,
       )}
-      detail={closed && <Tag label={t('common.closed')} color="secondary" />}
       onPress={() => onChoose(id)}>
       {onQuickSave && (
         <>

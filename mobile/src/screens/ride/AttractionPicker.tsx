@@ -1,7 +1,8 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { present } from '../../components/feedback/overlays';
+import FormScroll from '../../components/forms/FormScroll';
 import SearchField from '../../components/forms/SearchField';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
@@ -9,6 +10,8 @@ import { memoByIdentity } from '../../domain/memo';
 import { inPickerOrder } from '../../domain/places/pickerOrder';
 import type { Attraction } from '../../domain/places/places';
 import { createMatcher } from '../../domain/search/matcher';
+import { countsByAttraction } from '../../domain/visits/timeline';
+import type { Visit } from '../../domain/visits/visit';
 import { usePlaces } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
@@ -17,7 +20,7 @@ import AddAttractionSheet from './AddAttractionSheet';
 import AttractionChoice, { type AttractionShortcuts } from './AttractionChoice';
 
 interface AttractionPickerProps extends AttractionShortcuts {
-  parkId: string;
+  visit: Visit;
   chosenId: string;
   onChoose: (attractionId: string) => void;
   /** The chosen attraction's fields. They head the list, where the keyboard can't cover them. */
@@ -25,9 +28,12 @@ interface AttractionPickerProps extends AttractionShortcuts {
 }
 
 const matcherOf = memoByIdentity((attractions: Attraction[]) => createMatcher(attractions));
+const renderScroll = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <FormScroll {...props} />
+);
 
 export default function AttractionPicker({
-  parkId,
+  visit,
   chosenId,
   onChoose,
   children,
@@ -35,6 +41,8 @@ export default function AttractionPicker({
 }: AttractionPickerProps): ReactElement {
   const { t } = useTranslation();
   const { log } = useStores();
+  const { parkId } = visit;
+  const inVisit = countsByAttraction(visit);
   const attractions = usePlaces().attractionsOf(parkId);
   // As they were on opening, so that the list holds still while the form slides away.
   const [counts] = useState(log.getState().ledger.parks[parkId]?.attractions ?? {});
@@ -84,12 +92,13 @@ export default function AttractionPicker({
           <AttractionChoice
             attraction={item}
             count={counts[item.id] ?? 0}
+            countInVisit={inVisit.get(item.id)}
             onChoose={handleChoose}
             {...shortcuts}
           />
         )}
         windowSize={5}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={renderScroll}
         removeClippedSubviews={false}
         contentContainerStyle={styles.list}
         ListHeaderComponent={children && !query ? <>{children}</> : null}
@@ -117,5 +126,6 @@ export default function AttractionPicker({
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.gutter, marginVertical: space.sm },
   footer: { gap: space.md },
-  list: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  // Leaves room to scroll the last row out from under a toast.
+  list: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: 80 },
 });

@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import FieldError from '../../components/forms/FieldError';
@@ -34,6 +34,8 @@ interface RideFieldsProps {
 }
 
 const USUAL_WAITS = ['0', '15', '30', '45', '60'];
+/** With less room than this for the name, the count goes under it. */
+const NAME_WIDTH = 150;
 
 export default function RideFields({
   control,
@@ -44,6 +46,7 @@ export default function RideFields({
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const attraction = usePlaces().attraction(useMergedId(attractionId));
   const name = format.name(attraction);
   const count = useController({ control, name: 'count' });
@@ -63,7 +66,7 @@ export default function RideFields({
           role="link"
           accessibilityHint={t('attraction.about', { name })}
           onPress={() => navigation.navigate('AttractionDetail', { attractionId })}
-          style={styles.name}>
+          style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}>
           <View style={styles.title}>
             <Text role="heading" variant="button" style={styles.shrink}>
               {name}
@@ -139,7 +142,7 @@ export default function RideFields({
 const styles = StyleSheet.create({
   card: { padding: space.md, borderWidth: 3, borderColor: surfaces.light.inverse },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150, minHeight: size.touch },
+  name: { flexGrow: 1, flexShrink: 1, minHeight: size.touch },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrink: { flexShrink: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },

@@ -6,6 +6,7 @@ import { showUndo } from '../../components/feedback/toast';
 import type { IconName } from '../../components/Icon';
 import IconDisc from '../../components/IconDisc';
 import { RECORD_ICONS } from '../../components/icons';
+import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import type { Instant } from '../../domain/time';
@@ -23,13 +24,16 @@ interface Action {
   label: string;
   icon: IconName;
   onPress: () => unknown;
+  isBusy?: boolean;
 }
+
+const DISC = 48;
 
 function QuickActions({ visitId, entryAt, isActive }: QuickActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { visits } = useStores();
-  const addPhotos = useAddPhotos(visitId);
+  const { addPhotos, isPicking } = useAddPhotos(visitId);
   const guarded = useGuardedEdit({ entryAt });
 
   async function handleCheckOut(): Promise<void> {
@@ -49,7 +53,7 @@ function QuickActions({ visitId, entryAt, isActive }: QuickActionsProps): ReactE
       icon: RECORD_ICONS.meal,
       onPress: () => navigation.navigate('MealForm', { visitId }),
     },
-    { label: t('visit.photo'), icon: RECORD_ICONS.photos, onPress: addPhotos },
+    { label: t('visit.photo'), icon: RECORD_ICONS.photos, onPress: addPhotos, isBusy: isPicking },
     {
       label: t('visit.note'),
       icon: RECORD_ICONS.note,
@@ -62,9 +66,15 @@ function QuickActions({ visitId, entryAt, isActive }: QuickActionsProps): ReactE
 
   return (
     <View style={styles.row}>
-      {actions.map(({ label, icon, onPress }, index) => (
+      {actions.map(({ label, icon, onPress, isBusy }, index) => (
         <Touchable key={icon} aria-label={label} onPress={guarded(onPress)} style={styles.action}>
-          <IconDisc icon={icon} kind={index === 0 ? 'primary' : 'soft'} size={48} />
+          <View style={styles.disc}>
+            {isBusy ? (
+              <Spinner />
+            ) : (
+              <IconDisc icon={icon} kind={index === 0 ? 'primary' : 'soft'} size={DISC} />
+            )}
+          </View>
           <Text variant="caption" centered maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
@@ -79,4 +89,5 @@ export default memo(QuickActions);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', gap: 6 },
+  disc: { height: DISC, justifyContent: 'center' },
 });

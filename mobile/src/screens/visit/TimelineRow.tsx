@@ -9,13 +9,14 @@ import { GENRE_ICONS, RECORD_ICONS } from '../../components/icons';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import type { TimelineItem } from '../../domain/visits/timeline';
-import type { Photo, Visit } from '../../domain/visits/visit';
+import { photosIn, type TimelineItem } from '../../domain/visits/timeline';
+import type { Visit } from '../../domain/visits/visit';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlaces } from '../../hooks/useLog';
 import { surfaces } from '../../theme/palette';
 import { size, space } from '../../theme/tokens';
 import PhotoGrid from '../photos/PhotoGrid';
+import PhotoTime from '../photos/PhotoTime';
 import { useGuardedEdit } from './useGuardedEdit';
 
 interface TimelineRowProps {
@@ -30,7 +31,6 @@ interface Content {
   title?: string;
   detail?: string;
   words?: string;
-  photos?: Photo[];
   onEdit?: () => void;
 }
 
@@ -65,7 +65,6 @@ function TimelineRow({ visit, item, isFirstRide, isLast }: TimelineRowProps): Re
           icon: RECORD_ICONS.meal,
           title: item.meal.item,
           detail: item.meal.priceYen === null ? '' : format.yen(item.meal.priceYen),
-          photos: item.photo ? [item.photo] : undefined,
           onEdit: () => navigation.navigate('MealForm', { visitId, mealId: item.id }),
         };
       case 'note':
@@ -78,12 +77,12 @@ function TimelineRow({ visit, item, isFirstRide, isLast }: TimelineRowProps): Re
         return {
           icon: RECORD_ICONS.photos,
           title: t('units.photos', { count: item.photos.length }),
-          photos: item.photos,
         };
     }
   }
 
-  const { icon, title, detail, words, photos, onEdit } = describe();
+  const { icon, title, detail, words, onEdit } = describe();
+  const photos = photosIn(item);
   const texts = (
     <>
       {title ? (
@@ -118,9 +117,15 @@ function TimelineRow({ visit, item, isFirstRide, isLast }: TimelineRowProps): Re
             {texts}
           </Touchable>
         ) : (
-          <View style={styles.texts}>{texts}</View>
+          <PhotoTime
+            visit={visit}
+            photos={photos}
+            accessibilityHint={t('photos.changeTime')}
+            style={styles.texts}>
+            {texts}
+          </PhotoTime>
         )}
-        {photos && <PhotoGrid photos={photos} />}
+        {photos.length > 0 && <PhotoGrid photos={photos} />}
       </View>
     </View>
   );

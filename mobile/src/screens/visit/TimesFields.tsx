@@ -6,7 +6,8 @@ import DateTimeChip from '../../components/forms/DateTimeChip';
 import Field from '../../components/forms/Field';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
-import { localDateOf } from '../../domain/time';
+import { localDateOf, wallTimeOf } from '../../domain/time';
+import { withEntryTime, withExitTime } from '../../domain/visits/pickedTimes';
 import { suggestedExit, withEntry, type TimesInput } from '../../domain/visits/times';
 import { LIMITS } from '../../domain/visits/visit';
 import { useStores } from '../../hooks/useStores';
@@ -29,7 +30,6 @@ export default function TimesFields({
   const { t } = useTranslation();
   const { device } = useStores();
   const range = { from: LIMITS.firstDate, to: localDateOf(Date.now(), zone) };
-  const handleEntry = (entry: string): void => onChange(withEntry(times, entry));
   const handleExit = (exit: string | null): void => onChange({ entry: times.entry, exit });
 
   return (
@@ -40,14 +40,14 @@ export default function TimesFields({
             mode="time"
             label={t('visit.entryTime')}
             value={times.entry}
-            onChange={handleEntry}
+            onChange={entry => onChange(withEntryTime(times, entry, wallTimeOf(Date.now(), zone)))}
           />
           <DateTimeChip
             mode="date"
             range={range}
             label={t('visit.entryDate')}
             value={times.entry}
-            onChange={handleEntry}
+            onChange={entry => onChange(withEntry(times, entry))}
           />
         </ChipRow>
       </Field>
@@ -59,7 +59,7 @@ export default function TimesFields({
             label={t('visit.exitTime')}
             value={times.exit ?? suggestedExit(times.entry, zone, Date.now())}
             placeholder={times.exit ? undefined : t('visit.notSet')}
-            onChange={handleExit}
+            onChange={exit => onChange(withExitTime(times, exit))}
           />
           {times.exit && (
             <>

@@ -4,8 +4,10 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import { confirm } from '../../components/feedback/confirm';
+import { present } from '../../components/feedback/overlays';
 import { showToast } from '../../components/feedback/toast';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/layout/Screen';
@@ -22,7 +24,9 @@ import QueueTimer from '../ride/QueueTimer';
 import LockNotice from './LockNotice';
 import QuickActions from './QuickActions';
 import TimelineRow from './TimelineRow';
+import TimesSheet from './TimesSheet';
 import { useFirstRides } from './useFirstRides';
+import { useFollowTimeline } from './useFollowTimeline';
 import { useGuardedEdit } from './useGuardedEdit';
 import VisitHeader from './VisitHeader';
 import { withVisit, type VisitScreenProps } from './withVisit';
@@ -35,7 +39,12 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
   const { visits } = useStores();
   const items = useMemo(() => timelineOf(visit), [visit]);
   const firstRides = useFirstRides(visit);
+  const follow = useFollowTimeline(items);
   const guarded = useGuardedEdit(visit);
+
+  function handleTimes(): Promise<unknown> {
+    return present(close => <TimesSheet visit={visit} onClose={close} />);
+  }
 
   async function handleDelete(): Promise<void> {
     const question = { title: t('visit.deleteTitle'), message: t('visit.deleteMessage') };
@@ -62,6 +71,7 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
       </TopBar>
       <Surface tone="light" style={styles.fill}>
         <FlatList
+          {...follow}
           data={items}
           bounces={false}
           contentContainerStyle={styles.list}
@@ -78,11 +88,19 @@ function VisitDetailScreen({ visit }: VisitScreenProps<'VisitDetail'>): ReactEle
             <EmptyState
               icon="timeline-clock-outline"
               title={t('visit.emptyTitle')}
-              hint={t('visit.emptyHint')}
-            />
+              hint={t('visit.emptyHint')}>
+              {visit.status === 'active' && (
+                <Button
+                  compact
+                  kind="outline"
+                  label={t('visit.alreadyHome')}
+                  onPress={handleTimes}
+                />
+              )}
+            </EmptyState>
           }
         />
-        <View style={[styles.actions, { marginBottom: insets.bottom }]}>
+        <View style={[styles.actions, { marginBottom: Math.max(insets.bottom, space.sm) }]}>
           {visit.queue && <QueueTimer visitId={visit.id} queue={visit.queue} />}
           <LockNotice feature={lockOnVisit(visit, Date.now())} style={styles.lock} />
           <QuickActions
@@ -106,7 +124,7 @@ const styles = StyleSheet.create({
   actions: {
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingTop: space.sm,
     borderTopWidth: 1,
     borderTopColor: surfaces.light.card,
   },

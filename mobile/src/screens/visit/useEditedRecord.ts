@@ -5,10 +5,10 @@ import { v4 as uuid } from 'uuid';
 export function useEditedRecord<T extends { id: string }>(
   records: T[],
   id?: string,
-): { id: string; stored?: T } {
-  const [edited] = useState(() => ({
+): { id: string; stored?: T; startNext: () => void } {
+  const [edited, setEdited] = useState<{ id: string; stored?: T }>(() => ({
     id: id ?? uuid(),
     stored: records.find(record => record.id === id),
   }));
-  return edited;
+  return { ...edited, startNext: () => setEdited({ id: uuid() }) };
 }

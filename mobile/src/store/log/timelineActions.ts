@@ -1,3 +1,4 @@
+import { Refusal } from '../../domain/refusal';
 import type { MealInput, NoteInput, PhotoFile, RideInput } from '../../domain/visits/inputs';
 import {
   addPhotos,
@@ -10,7 +11,8 @@ import {
   startQueue,
   type RecordKind,
 } from '../../domain/visits/records';
-import { defaultRecordTime } from '../../domain/visits/times';
+import { spreadOverVisit } from '../../domain/visits/timeline';
+import { defaultRecordTime, isFutureTime, timeInVisit } from '../../domain/visits/times';
 import type { Visit } from '../../domain/visits/visit';
 import type { LogStore } from './logStore';
 
@@ -24,7 +26,10 @@ export interface TimelineActions {
   saveNote(visitId: string, id: string, input: NoteInput): Promise<void>;
   remove(visitId: string, kind: RecordKind, id: string): Promise<Undo>;
   addPhotos(visitId: string, files: PhotoFile[]): Promise<void>;
+  /** `time` is `HH:mm` on the park's clock. */
+  setPhotoTimes(visitId: string, photoIds: string[], time: string): Promise<void>;
   removePhoto(visitId: string, photoId: string): Promise<void>;
+  spread(visitId: string): Promise<void>;
   startWaiting(visitId: string, attractionId: string): Promise<void>;
   stopWaiting(visitId: string): Promise<Undo>;
 }
@@ -78,7 +83,21 @@ export function createTimelineActions(log: LogStore): TimelineActions {
         addPhotos(visit, files, defaultRecordTime(visit, now)),
       ),
 
+    setPhotoTimes: (visitId, photoIds, time) =>
+      log.editVisit(visitId, (visit, now) => {
+        if (isFutureTime(visit, time, now)) {
+          throw new Refusal('rules.future');
+        }
+        const takenAt = timeInVisit(visit, time);
+        const photos = visit.photos.map(photo =>
+          photoIds.includes(photo.id) ? { ...photo, takenAt } : photo,
+        );
+        return { ...visit, photos };
+      }),
+
     removePhoto: (visitId, photoId) => log.editVisit(visitId, visit => removePhoto(visit, photoId)),
+
+    spread: visitId => log.editVisit(visitId, spreadOverVisit),
 
     startWaiting: (visitId, attractionId) =>
       log.editVisit(visitId, (visit, now) => startQueue(visit, attractionId, now)),
