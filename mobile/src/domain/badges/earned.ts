@@ -1,9 +1,9 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { memoize, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { memoByIdentity } from '../memo';
 import type { Instant } from '../time';
-import { BADGES, type Badge } from './badges';
-import { measure, type Standing } from './measure';
+import { BADGES, type Badge, type ConditionType } from './badges';
+import { COUNTERS, type Standing } from './measure';
 
 /** An id that this version does not know is kept, as it may come from a later version's backup. */
 const earnedBadgeSchema = z.object({ badgeId: z.string().min(1), earnedAt: z.iso.datetime() });
@@ -29,9 +29,10 @@ export function dueBadges(
   isPro: boolean,
 ): Badge[] {
   const held = earnedDates(earned);
-  const counts = measure(standing);
+  // A condition whose badges are all held is never counted.
+  const countOf = memoize((type: ConditionType) => COUNTERS[type](standing));
   return BADGES.filter(
     ({ id, conditionType, threshold, proOnly }) =>
-      counts[conditionType] >= threshold && (isPro || !proOnly) && !held.has(id),
+      !held.has(id) && (isPro || !proOnly) && countOf(conditionType) >= threshold,
   );
 }

@@ -1,5 +1,5 @@
 import type { Catalog } from '@hanken/contract';
-import { groupBy } from 'es-toolkit';
+import { groupBy, mapValues } from 'es-toolkit';
 import { memoByIdentity } from '../memo';
 import { JAPAN, type Places } from '../places/places';
 import { countCoasterCredits, type Credits } from '../progress/credits';
@@ -27,15 +27,16 @@ const openParksByPrefecture = memoByIdentity(({ parks }: Catalog) =>
   ),
 );
 
-export function measure({ ledger, credits, catalog, places }: Standing): Counts {
-  const totals = totalsOf(ledger);
-  return {
-    visitCount: totals.parkDays,
-    rideCount: totals.rides,
-    parkCount: totals.parks,
-    coasterCount: countCoasterCredits(ledger, credits, places),
-    regionComplete: openParksByPrefecture(catalog).filter(parks =>
-      parks.every(({ id }) => id in ledger.parks),
-    ).length,
-  };
+export const COUNTERS: Record<ConditionType, (standing: Standing) => number> = {
+  visitCount: ({ ledger }) => totalsOf(ledger).parkDays,
+  rideCount: ({ ledger }) => totalsOf(ledger).rides,
+  parkCount: ({ ledger }) => totalsOf(ledger).parks,
+  coasterCount: ({ ledger, credits, places }) => countCoasterCredits(ledger, credits, places),
+  regionComplete: ({ ledger, catalog }) =>
+    openParksByPrefecture(catalog).filter(parks => parks.every(({ id }) => id in ledger.parks))
+      .length,
+};
+
+export function measure(standing: Standing): Counts {
+  return mapValues(COUNTERS, count => count(standing));
 }
