@@ -1,34 +1,6 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from './support';
 import { button, checkIn, field, shown, ticket } from './support/steps';
-
-/** Makes one of IndexedDB's methods throw, until `heal()` is called in the page. */
-function breakStorage([method, message]) {
-  const original = IDBObjectStore.prototype[method];
-  IDBObjectStore.prototype[method] = () => {
-    throw new Error(message);
-  };
-  window.heal = () => void (IDBObjectStore.prototype[method] = original);
-}
-
-async function spoilVisits(page: Page, from: string, to: string) {
-  await page.evaluate(
-    ([search, replacement]) =>
-      new Promise(resolve => {
-        indexedDB.open('hanken.own.storage').onsuccess = ({ target }) => {
-          const transaction = target.result.transaction('entries', 'readwrite');
-          transaction.oncomplete = resolve;
-          const visits = IDBKeyRange.bound('visit/', 'visit0');
-          transaction.objectStore('entries').openCursor(visits).onsuccess = event => {
-            const cursor = event.target.result;
-            cursor?.update(cursor.value.replace(search, replacement));
-            cursor?.continue();
-          };
-        };
-      }),
-    [from, to],
-  );
-}
+import { breakStorage, spoilVisits } from './support/storageFaults';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open({ now: '2027-01-07T09:00+09:00' });

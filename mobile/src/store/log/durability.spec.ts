@@ -10,6 +10,7 @@ import {
   seed,
   xp,
 } from '../../../../test/support/visits';
+import { ownId } from '../../domain/places/ownEntries';
 import { ledgerOf } from '../../domain/progress/ledger';
 import { addDays } from '../../domain/time';
 
@@ -235,6 +236,28 @@ describe('size', () => {
     expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([[`visit/${id}`]]);
     await app.log.loadAll();
     expect(app.log.history()).toHaveLength(1201);
+  });
+
+  it('keeps a thousand own parks and their attractions within the phone’s limits', async () => {
+    const named = (name, fields) => ({ id: ownId(uuid()), name: name.repeat(80), ...fields });
+    const parks = range(1000).map(() => named('園', { timeZone: 'Asia/Tokyo' }));
+    const attractions = parks.flatMap(({ id }) =>
+      [...'山川海'].map(name => named(name, { parkId: id, genre: 'coaster' })),
+    );
+    const app = await withLog(days(1000).map((day, at) => ({ ...day, parkId: parks[at].id })));
+    await app.catalog.own.update(own => ({ ...own, parks, attractions }));
+    const { values, reads, writes } = app.device.storage;
+    values.delete('summary/head');
+    await launch(app.device);
+
+    const next = await launch(app.device);
+    expect(next.catalog.own.getState()).toEqual({ parks, attractions, merges: {} });
+    expect(xp(next)).toBe(1000 * 160);
+    const batches = [...reads, ...writes.map(({ keys }) => keys)];
+    expect(Math.max(...batches.map(keys => keys.length))).toBeLessThan(500);
+    expect(Math.max(...[...values.values()].map(text => Buffer.byteLength(text)))).toBeLessThan(
+      500_000,
+    );
   });
 
   it('splits a huge visit into values under 500 KB, and leaves none behind', async () => {

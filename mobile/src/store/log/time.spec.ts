@@ -1,3 +1,4 @@
+import { v4 as uuid } from 'uuid';
 import { createTestDevice } from '../../../../test/doubles/testDevice';
 import { launch, setClock } from '../../../../test/support/app';
 import { aVisit, DISNEYSEA, FUJI_Q, FUJIYAMA, ride, seed } from '../../../../test/support/visits';
@@ -170,6 +171,21 @@ describe('entry and exit', () => {
   it('refuses a ride in the future', async () => {
     const { app, id } = await checkedInAt('2027-01-07T09:00+09:00');
     await expect(ride(app, id, { time: '09:01' })).rejects.toThrow('rules.future');
+  });
+
+  it('keeps the order of what is logged after check-out, and a photo with its meal', async () => {
+    const { app, id, visit } = await checkedInAt('2027-01-07T09:00+09:00');
+    setClock('2027-01-07T22:00+09:00');
+    await app.visits.checkOut(id);
+    app.device.nextPick(['pixels']);
+    const [photo] = (await app.photoFiles.pick('library', 1)).files;
+    const [lunch, udon] = [uuid(), { item: 'うどん', priceYen: null, photo }];
+    const first = await ride(app, id);
+    await app.timeline.saveMeal(id, lunch, { ...udon, time: null });
+    const last = await ride(app, id);
+    expect(timelineOf(visit()).map(item => item.id)).toEqual([first, lunch, last]);
+    await app.timeline.saveMeal(id, lunch, { ...udon, time: '12:00' });
+    expect(visit().photos).toMatchObject([{ takenAt: '2027-01-07T03:00:00.000Z' }]);
   });
 
   it('keeps records that the new times leave outside', async () => {
