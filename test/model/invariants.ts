@@ -1,10 +1,11 @@
-import { groupBy, isEqual, mapValues, orderBy, pick, sumBy } from 'es-toolkit';
+import { isDeepStrictEqual } from 'node:util';
+import { groupBy, mapValues, orderBy, pick, sumBy } from 'es-toolkit';
 import { addDays, localDateOf } from '../../mobile/src/domain/time';
 import { all } from './facts';
 
 /** As `toEqual`, which is too slow to run after every step. */
 export function expectEqual(found, expected) {
-  if (!isEqual(found, expected)) {
+  if (!isDeepStrictEqual(found, expected)) {
     expect(found).toEqual(expected);
   }
 }

@@ -1,4 +1,5 @@
-import { isEqual, union } from 'es-toolkit';
+import { isDeepStrictEqual } from 'node:util';
+import { union } from 'es-toolkit';
 import { withMerges } from './facts';
 
 /** Every table that the deeds can lead to: in any order, each acknowledged one and any of the rest. */
@@ -26,7 +27,7 @@ export function judge(before, deeds, seen) {
   const counted = deeds.filter(deed => deed.effect && (!deed.refusal || deed.inSteps));
   const allowed = outcomes(before, counted, seen);
   const found = withMerges(seen);
-  if (allowed.some(facts => isEqual(facts, found))) {
+  if (allowed.some(facts => isDeepStrictEqual(facts, found))) {
     return;
   }
   if (!counted.some(deed => deed.inSteps && (!deed.isAcknowledged || counted.length > 1))) {
