@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const LANGUAGES = ['ja', 'en'] as const;
+const LANGUAGES = ['ja', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const settingsSchema = z.object({

@@ -1,10 +1,6 @@
 /** Counts code points, so that an emoji or a rare kanji is one character. */
-export function lengthOf(text: string): number {
-  return [...text].length;
-}
-
 export function fitsIn(text: string, limit: number): boolean {
-  return text.length <= limit || lengthOf(text) <= limit;
+  return text.length <= limit || [...text].length <= limit;
 }
 
 /** Orders by code unit: right for ids, dates and instants, and fast on every engine. */

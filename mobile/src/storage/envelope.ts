@@ -1,5 +1,5 @@
 /** The version of every stored record. Raising it needs a migration and a frozen fixture. */
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 // At three bytes a character this is under 500 KB. Android can't read back a value above 2 MB.
 const PART_LENGTH = 160_000;

@@ -13,7 +13,7 @@ export type ProFeature =
   | 'badges'
   | 'noAds';
 
-export const FREE_WINDOW = 168 * HOUR;
+const FREE_WINDOW = 168 * HOUR;
 
 /** What was asked for needs Pro. The screens answer it with the Paywall. */
 export class ProRefusal extends Refusal {

@@ -8,7 +8,7 @@ export interface ProStatus {
 
 export const FREE: ProStatus = { isPro: false, expiresAt: null };
 
-export const GRACE = 3 * DAY;
+const GRACE = 3 * DAY;
 
 function endOf({ expiresAt }: ProStatus): number {
   return expiresAt === null ? Infinity : Date.parse(expiresAt);
