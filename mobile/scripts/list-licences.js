@@ -2,22 +2,17 @@
 //
 //   npm run licences
 //
-// It lists what ships: every package in a release bundle, and the app's own dependencies, some of
-// which are native code alone.
+// It lists what ships: every package in a release bundle, the app's own dependencies, some of which
+// are native code alone, and what assets/licences/credits.json names because npm knows nothing of it.
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const { tmpdir } = require('node:os');
 const path = require('node:path');
 const { compact, sortBy, uniq, uniqBy } = require('es-toolkit');
+const credits = require('../assets/licences/credits.json');
 const { dependencies } = require('../package.json');
 
 const MOBILE = path.join(__dirname, '..');
-const ASSETS = [
-  { name: 'Geist', licence: 'OFL-1.1', file: 'Geist.txt' },
-  { name: 'Noto Sans JP', licence: 'OFL-1.1', file: 'NotoSansJP.txt' },
-  { name: 'Material Design Icons', licence: 'Apache-2.0', file: 'MaterialDesignIcons.txt' },
-  { name: 'datamaps', licence: 'MIT', file: 'datamaps.txt' },
-];
 
 const read = (...parts) => fs.readFileSync(path.join(...parts), 'utf8');
 
@@ -70,6 +65,11 @@ function describe(folder) {
   return { name, licence: license, text: reflow(texts.join('\n\n')) };
 }
 
+function credit({ name, licence, notice, file = `${licence}.txt` }) {
+  const texts = compact([notice, file && read(MOBILE, 'assets/licences', file)]);
+  return { name, licence, text: reflow(texts.join('\n\n')) };
+}
+
 const folders = uniq([
   ...Object.keys(dependencies)
     .filter(name => !name.startsWith('@hanken/'))
@@ -77,13 +77,10 @@ const folders = uniq([
   ...['android', 'ios'].flatMap(bundledFolders),
 ]);
 const licences = {
-  assets: ASSETS.map(({ file, ...asset }) => ({
-    ...asset,
-    text: reflow(read(MOBILE, 'assets/licences', file)),
-  })),
+  assets: credits.assets.map(credit),
   libraries: sortBy(
-    uniqBy(folders.map(describe), ({ name }) => name),
-    ['name'],
+    [...uniqBy(folders.map(describe), ({ name }) => name), ...credits.native.map(credit)],
+    [({ name }) => name.toLowerCase()],
   ),
 };
 fs.writeFileSync(

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import credits from '../../mobile/assets/licences/credits.json';
 import { dependencies } from '../../mobile/package.json';
 import { autolink, reactNative, read, ROOT, scratchFolder, SLOW_MS } from './project';
 
@@ -16,6 +17,29 @@ test('every native library is autolinked on both platforms', async () => {
     .filter(([, { platforms }]) => platforms.ios && platforms.android)
     .map(([name]) => name);
   expect(linked).toEqual(expect.arrayContaining(libraries));
+});
+
+test('About credits every library that Gradle or CocoaPods is asked for', async () => {
+  const linked = Object.values(await autolink()).map(({ platforms }) => platforms);
+  const gradle = linked.flatMap(({ android }) =>
+    readdirSync(android!.sourceDir)
+      .filter(file => file.startsWith('build.gradle'))
+      .map(file => read(android!.sourceDir, file)),
+  );
+  const asked = [
+    ...gradle.join('\n').matchAll(/^\s*(?:implementation|api)\W+(?:group: ')?(\w+\.[\w.-]+)[:']/gm),
+    // Subspecs, which say `ss.dependency`, are not installed.
+    ...linked.flatMap(({ ios }) => [
+      ...read(ios!.podspecPath).matchAll(/\bs\.dependency\W+([\w-]+)/g),
+    ]),
+  ].map(([, name]) => name);
+  const fromNpm = /^(com\.facebook\.react|io\.github\.react-native|React|RCT|RN|hermes)/;
+  const credited = credits.native.flatMap(({ covers = [] }) => covers);
+
+  expect(asked).toEqual(expect.arrayContaining(['net.lingala.zip4j', 'SSZipArchive']));
+  expect(
+    asked.filter(name => !fromNpm.test(name) && !credited.some(start => name.startsWith(start))),
+  ).toEqual([]);
 });
 
 test("codegen writes every library's native interface", async () => {

@@ -3,6 +3,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { once } from 'es-toolkit';
 
 export const ROOT = path.resolve(__dirname, '../..');
 export const MOBILE = path.join(ROOT, 'mobile');
@@ -25,9 +26,10 @@ interface Library {
   platforms: { ios: { podspecPath: string } | null; android: { sourceDir: string } | null };
 }
 
-export async function autolink(): Promise<Record<string, Library>> {
-  return JSON.parse((await reactNative(['config'])).stdout).dependencies;
-}
+export const autolink = once(
+  async (): Promise<Record<string, Library>> =>
+    JSON.parse((await reactNative(['config'])).stdout).dependencies,
+);
 
 /** A folder that lasts as long as the test file that asks for it. */
 export function scratchFolder() {
