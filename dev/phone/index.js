@@ -1,6 +1,6 @@
 // The entry of debug builds: MainApplication.kt and AppDelegate.swift ask Metro for this file.
 import 'react-native-get-random-values';
-import { API_URL, HAS_ANDROID_MAPS_KEY } from '@env';
+import { API_URL, HAS_ANDROID_MAPS_KEY, PUBLISHER_EMAIL, PUBLISHER_NAME } from '@env';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import App from '../../mobile/App';
@@ -12,7 +12,11 @@ import { createPhoneBilling } from '../billing/phoneBilling';
 
 const props = {
   device: createNativeDevice({ hasAndroidMapsKey: HAS_ANDROID_MAPS_KEY === 'true' }),
-  config: { apiUrl: API_URL ?? 'http://localhost:3001', version: `${version}-dev` },
+  config: {
+    apiUrl: API_URL ?? 'http://localhost:3001',
+    version: `${version}-dev`,
+    publisher: { name: PUBLISHER_NAME, email: PUBLISHER_EMAIL },
+  },
   billing: createPhoneBilling(),
   AdBanner: PlaceholderAd,
 };

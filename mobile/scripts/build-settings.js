@@ -17,6 +17,8 @@ function readBuildSettings(environment = process.env, root = ROOT) {
     version,
     buildNumber: major * 1_000_000 + minor * 1_000 + patch,
     API_URL: setting('API_URL'),
+    PUBLISHER_NAME: setting('PUBLISHER_NAME'),
+    PUBLISHER_EMAIL: setting('PUBLISHER_EMAIL'),
     ANDROID_MAPS_API_KEY: setting('ANDROID_MAPS_API_KEY'),
     IOS_DEVELOPMENT_TEAM: setting('IOS_DEVELOPMENT_TEAM'),
     signing: {
@@ -30,8 +32,13 @@ function readBuildSettings(environment = process.env, root = ROOT) {
 
 /** All that the JavaScript bundle may know, as the exports of `@env`. */
 function readBundleSettings() {
-  const { API_URL, ANDROID_MAPS_API_KEY } = readBuildSettings();
-  return { API_URL, HAS_ANDROID_MAPS_KEY: String(ANDROID_MAPS_API_KEY !== '') };
+  const { API_URL, PUBLISHER_NAME, PUBLISHER_EMAIL, ANDROID_MAPS_API_KEY } = readBuildSettings();
+  return {
+    API_URL,
+    PUBLISHER_NAME,
+    PUBLISHER_EMAIL,
+    HAS_ANDROID_MAPS_KEY: String(ANDROID_MAPS_API_KEY !== ''),
+  };
 }
 
 module.exports = { readBuildSettings, readBundleSettings };

@@ -2,4 +2,6 @@
 export interface Config {
   apiUrl: string;
   version: string;
+  /** Who publishes the app, and where users can write to them. */
+  publisher?: { name?: string; email?: string };
 }

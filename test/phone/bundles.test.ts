@@ -11,6 +11,7 @@ jest.setTimeout(SLOW_MS);
 const SECRET = 'must-not-reach-a-phone';
 const SETTINGS = {
   API_URL: 'https://api.hanken.example',
+  PUBLISHER_EMAIL: 'contact@hanken.example',
   ANDROID_KEYSTORE_PASSWORD: SECRET,
   ANDROID_KEY_PASSWORD: SECRET,
   ANDROID_MAPS_API_KEY: SECRET,
@@ -61,9 +62,10 @@ describe.each([
     expect(ours.filter(file => /\/(dev|test|__tests__)\/|\.(test|spec)\./.test(file))).toEqual([]);
   });
 
-  test("has the server's address and none of its secrets", () => {
+  test("has its settings and none of the server's secrets", () => {
     const code = read(bundle);
     expect(code.includes(SETTINGS.API_URL)).toBe(true);
+    expect(code.includes(SETTINGS.PUBLISHER_EMAIL)).toBe(true);
     expect(code.includes('hasAndroidMapsKey: true')).toBe(true);
     expect(code.includes(SECRET)).toBe(false);
   });

@@ -85,7 +85,7 @@ export const notices = {
         text: 'The locations of towns. CC BY 4.0.',
       },
       stations: {
-        heading: 'Seo-4d696b75/station_database',
+        heading: 'station_database (Seo-4d696b75)',
         text: 'The locations of stations. CC BY 4.0.',
       },
       naturalEarth: {

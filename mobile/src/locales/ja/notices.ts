@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const notices: Translation<typeof english> = {
   privacy: {
-    title: 'プライバシー',
+    title: 'プライバシーポリシー',
     parts: {
       log: {
         heading: '記録はこの端末に保存されます',
@@ -88,7 +88,7 @@ export const notices: Translation<typeof english> = {
         text: '町の位置（CC BY 4.0）',
       },
       stations: {
-        heading: 'Seo-4d696b75/station_database',
+        heading: 'station_database (Seo-4d696b75)',
         text: '駅の位置（CC BY 4.0）',
       },
       naturalEarth: {

@@ -7,9 +7,12 @@ export const profile: Translation<typeof english> = {
   about: {
     title: 'このアプリについて',
     version: 'バージョン {{version}}',
-    meaning: 'パークで過ごした1日を、半券のように手もとに。',
+    meaning: 'パークで過ごした1日を、\n半券のように手もとに。',
     catalog:
       'カタログ第{{version}}版：パーク{{parks, number}}件、アトラクション{{attractions, number}}件',
+    publisher: '運営者',
+    contact: 'お問い合わせ',
+    noMailApp: 'メールアプリを開けませんでした。{{email}} までご連絡ください。',
     licences: 'ライセンス',
     assets: 'フォント・アイコン・地図',
     libraries: 'ライブラリ',
@@ -48,6 +51,6 @@ export const profile: Translation<typeof english> = {
     settings: '設定',
     yourData: 'データ',
     language: '言語',
-    languages: { system: '端末の設定に合わせる', ja: '日本語', en: 'English' },
+    languages: { system: '端末と同じ', ja: '日本語', en: 'English' },
   },
 };

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import Screen from '../../components/layout/Screen';
+import Ticket from '../../components/layout/Ticket';
 import TopBar from '../../components/layout/TopBar';
 import ListRow from '../../components/ListRow';
-import Surface from '../../components/Surface';
-import TearLine from '../../components/TearLine';
 import Text from '../../components/Text';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/params';
-import { radius, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { presentNotice } from './presentNotice';
+import Publisher from './Publisher';
 
 const NOTICES = [
   { notice: 'privacy', icon: 'shield-lock-outline' },
@@ -25,31 +25,26 @@ export default function AboutScreen({ navigation }: ScreenProps<'About'>): React
   const insets = useSafeAreaInsets();
   const stores = useStores();
   const { version, parks, attractions } = useStore(stores.catalog, state => state.catalog);
+  const stub = (
+    <>
+      <Text variant="label">{t('common.unofficial')}</Text>
+      <Text variant="detail" color="secondary">
+        {t('about.catalog', { version, parks: parks.length, attractions: attractions.length })}
+      </Text>
+    </>
+  );
   return (
     <Screen>
       <TopBar title={t('about.title')} />
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}>
-        <Surface tone="light" style={styles.ticket}>
-          <View style={styles.part}>
-            <Text variant="section" color="accent">
-              {t('about.version', { version: stores.config.version })}
-            </Text>
-            <Text variant="display">{t('common.appName')}</Text>
-            <Text color="secondary">{t('about.meaning')}</Text>
-          </View>
-          <TearLine />
-          <View style={styles.part}>
-            <Text variant="label">{t('common.unofficial')}</Text>
-            <Text variant="detail" color="secondary">
-              {t('about.catalog', {
-                version,
-                parks: parks.length,
-                attractions: attractions.length,
-              })}
-            </Text>
-          </View>
-        </Surface>
+        <Ticket stub={stub}>
+          <Text variant="section" color="accent">
+            {t('about.version', { version: stores.config.version })}
+          </Text>
+          <Text variant="display">{t('common.appName')}</Text>
+          <Text color="secondary">{t('about.meaning')}</Text>
+        </Ticket>
         {NOTICES.map(({ notice, icon }) => (
           <ListRow
             key={notice}
@@ -63,18 +58,12 @@ export default function AboutScreen({ navigation }: ScreenProps<'About'>): React
           title={t('about.licences')}
           onPress={() => navigation.navigate('Licences')}
         />
+        <Publisher />
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingHorizontal: space.gutter },
-  ticket: {
-    gap: space.sm,
-    marginVertical: space.sm,
-    paddingVertical: space.gutter,
-    borderRadius: radius.sheet,
-  },
-  part: { gap: space.xs, paddingHorizontal: space.gutter },
+  content: { gap: 10, paddingHorizontal: space.gutter, paddingTop: space.sm },
 });

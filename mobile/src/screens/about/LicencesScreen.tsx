@@ -8,9 +8,13 @@ import Section from '../../components/layout/Section';
 import TopBar from '../../components/layout/TopBar';
 import ListRow from '../../components/ListRow';
 import { space } from '../../theme/tokens';
+import Passage from './Passage';
 import { presentDocument } from './presentNotice';
 
 const GROUPS = ['assets', 'libraries'] as const;
+
+/** Lets a long package name wrap after its scope. */
+const breakable = (name: string): string => name.replace('/', '/\u200b');
 
 export default function LicencesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,9 +30,11 @@ export default function LicencesScreen(): ReactElement {
         renderSectionHeader={({ section }) => <Section title={section.title} />}
         renderItem={({ item: { name, licence, text } }) => (
           <ListRow
-            title={name}
+            title={breakable(name)}
             subtitle={licence}
-            onPress={() => presentDocument(name, [{ heading: licence, text }])}
+            onPress={() =>
+              presentDocument(breakable(name), <Passage heading={licence} text={text} />)
+            }
           />
         )}
       />

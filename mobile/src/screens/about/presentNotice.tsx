@@ -1,13 +1,15 @@
+import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import { present } from '../../components/feedback/overlays';
 import Sheet from '../../components/feedback/Sheet';
 import { i18n } from '../../locales/i18n';
-import Passages, { type Passage } from './Passages';
+import Passage from './Passage';
+import Publisher from './Publisher';
 
-export function presentDocument(title: string, passages: Passage[]): Promise<void> {
+export function presentDocument(title: string, content: ReactNode): Promise<void> {
   return present(close => (
     <Sheet title={title} onClose={close}>
-      <Passages passages={passages} />
+      {content}
       <Button kind="outline" label={i18n.t('common.done')} onPress={close} />
     </Sheet>
   ));
@@ -16,5 +18,13 @@ export function presentDocument(title: string, passages: Passage[]): Promise<voi
 /** A sheet, so that it opens over the Paywall as well as from About, with no connection. */
 export function presentNotice(notice: 'privacy' | 'terms' | 'credits'): Promise<void> {
   const parts = i18n.t(`notices.${notice}.parts`, { returnObjects: true });
-  return presentDocument(i18n.t(`notices.${notice}.title`), Object.values(parts));
+  return presentDocument(
+    i18n.t(`notices.${notice}.title`),
+    <>
+      {Object.values(parts).map(part => (
+        <Passage key={part.heading} {...part} />
+      ))}
+      {notice !== 'credits' && <Publisher />}
+    </>,
+  );
 }
