@@ -67,8 +67,8 @@ export const pro = {
       paidUntil: 'Paid until {{date}}',
       grace: 'The renewal could not be checked. Pro stays on until {{date}}.',
     },
-    manage:
-      'To change or cancel the plan, open Subscriptions in your App Store or Google Play account. When Pro ends, your visits and badges all stay.',
+    manage: 'Change or cancel',
+    manageHint: 'The store manages your plan. When Pro ends, your visits and badges all stay.',
     noPlans: 'The store has no plans on offer right now.',
     unavailable: 'Purchases are unavailable in this version of the app.',
     unreachable: 'The store could not be reached. Check your connection and try again.',

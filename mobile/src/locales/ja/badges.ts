@@ -20,7 +20,7 @@ export const badges: Translation<typeof english> = {
       visitCount_other: '来園{{count, number}}回',
       rideCount_other: 'ライド{{count, number}}回',
       parkCount_other: '{{count, number}}パーク',
-      coasterCount_other: '{{count, number}}機種に乗車',
+      coasterCount_other: 'コースター{{count, number}}種',
       regionComplete_other: '{{count, number}}都道府県',
     },
     conditions: {

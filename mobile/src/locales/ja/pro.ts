@@ -62,14 +62,14 @@ export const pro: Translation<typeof english> = {
     subscription: 'サブスクリプション',
     upgrade: 'Hanken Proに登録',
     status: {
-      free: '過去の来園の追加、全バッジなど',
+      free: '過去の来園や全バッジなど',
       ended: 'Proは終了しました。記録はすべて残っています。',
       active: '利用中',
       paidUntil: '{{date}}まで有効',
       grace: '更新を確認できませんでした。{{date}}まではProを利用できます。',
     },
-    manage:
-      'プランの変更や解約は、App StoreまたはGoogle Playのサブスクリプション設定から行えます。Proが終了しても、記録やバッジはすべて残ります。',
+    manage: 'プランの変更・解約',
+    manageHint: '変更や解約はストアで行えます。Proが終了しても、記録やバッジはすべて残ります。',
     noPlans: '現在、ストアで購入できるプランがありません。',
     unavailable: 'このバージョンのアプリでは購入できません。',
     unreachable: 'ストアに接続できませんでした。通信環境を確認して、もう一度お試しください。',

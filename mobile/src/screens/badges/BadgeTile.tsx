@@ -36,7 +36,7 @@ function BadgeTile(progress: BadgeProgress): ReactElement {
       )}
       onPress={() => presentBadge(progress)}
       style={styles.tile}>
-      <View style={styles.art}>
+      <View aria-hidden style={styles.art}>
         <BadgeArt badge={badge} isEarned={earnedAt !== null} size={80} />
         {isLocked && <ProLock compact style={styles.lock} />}
       </View>
@@ -47,7 +47,7 @@ function BadgeTile(progress: BadgeProgress): ReactElement {
         {caption}
       </Text>
       {!earnedAt && (
-        <View style={styles.bar}>
+        <View aria-hidden style={styles.bar}>
           <ProgressBar fraction={reached / threshold} label={fraction} />
         </View>
       )}
@@ -58,9 +58,9 @@ function BadgeTile(progress: BadgeProgress): ReactElement {
 export default memo(BadgeTile);
 
 const styles = StyleSheet.create({
-  tile: { width: '33.33%', alignItems: 'center', gap: 2, paddingHorizontal: 2 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2 },
   art: { marginBottom: space.xs },
   lock: { position: 'absolute', right: -2, bottom: 2 },
   small: { fontSize: 12, lineHeight: 16 },
-  bar: { width: 64, paddingTop: space.xs },
+  bar: { width: 64, marginTop: 'auto', paddingTop: space.xs },
 });

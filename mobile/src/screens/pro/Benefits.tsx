@@ -47,6 +47,6 @@ export default function Benefits({ wanted }: BenefitsProps): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: 10 },
-  line: { flexDirection: 'row', gap: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   text: { flex: 1 },
 });

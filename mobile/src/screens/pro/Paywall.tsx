@@ -15,6 +15,7 @@ import { useIsPro } from '../../hooks/usePro';
 import { radius, space } from '../../theme/tokens';
 import Benefits from './Benefits';
 import PlanOffer from './PlanOffer';
+import ProBadges from './ProBadges';
 import ProMark from './ProMark';
 import SmallPrint from './SmallPrint';
 
@@ -23,6 +24,9 @@ interface PaywallProps {
   feature?: ProFeature;
   onClose: () => void;
 }
+
+/** On a shorter phone the picture would push the price out of sight. */
+const ROOM_FOR_ART = 840;
 
 export default function Paywall({ feature, onClose }: PaywallProps): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +50,7 @@ export default function Paywall({ feature, onClose }: PaywallProps): ReactElemen
     <Animated.View
       role="dialog"
       aria-modal
+      onAccessibilityEscape={onClose}
       aria-label={t('pro.name')}
       style={[styles.fill, motion]}>
       <Screen>
@@ -56,6 +61,7 @@ export default function Paywall({ feature, onClose }: PaywallProps): ReactElemen
         <ScrollView
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.sm }]}>
           <View style={styles.pitch}>
+            {height >= ROOM_FOR_ART && <ProBadges />}
             <Text role="heading" variant="headline">
               {t(feature ? `pro.locked.${feature}` : 'pro.pitch')}
             </Text>

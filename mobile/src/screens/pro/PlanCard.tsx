@@ -49,7 +49,7 @@ export default function PlanCard({ plan, saving, selected, onPress }: PlanCardPr
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: space.md, borderRadius: radius.card, borderWidth: 2 },
+  card: { flexGrow: 1, padding: space.md, borderRadius: radius.card, borderWidth: 2 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,6 +10,7 @@ import Text from '../../components/Text';
 import { savingOf, type Plan } from '../../domain/pro/plans';
 import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
+import { useColumns } from '../profile/useColumns';
 import PlanCard from './PlanCard';
 import { usePlans } from './usePlans';
 
@@ -20,6 +21,7 @@ export default function PlanOffer(): ReactElement {
   const { outcome, retry } = usePlans();
   const [period, setPeriod] = useState<Plan['period']>('year');
   const [isBuying, setBuying] = useState(false);
+  const isSideBySide = useColumns(150, 2) === 2;
 
   async function handleBuy({ id }: Plan): Promise<void> {
     setBuying(true);
@@ -47,15 +49,19 @@ export default function PlanOffer(): ReactElement {
   const chosen = plans.find(plan => plan.period === period) ?? plans[0];
   return (
     <View style={styles.offer}>
-      <View role="radiogroup" aria-label={t('pro.plans')} style={styles.plans}>
+      <View
+        role="radiogroup"
+        aria-label={t('pro.plans')}
+        style={[styles.plans, isSideBySide && styles.row]}>
         {plans.map(plan => (
-          <PlanCard
-            key={plan.id}
-            plan={plan}
-            saving={savingOf(plan, plans)}
-            selected={plan === chosen}
-            onPress={() => setPeriod(plan.period)}
-          />
+          <View key={plan.id} style={isSideBySide && styles.half}>
+            <PlanCard
+              plan={plan}
+              saving={savingOf(plan, plans)}
+              selected={plan === chosen}
+              onPress={() => setPeriod(plan.period)}
+            />
+          </View>
         ))}
       </View>
       <Button label={t('pro.subscribe')} loading={isBuying} onPress={() => handleBuy(chosen)} />
@@ -70,6 +76,8 @@ const styles = StyleSheet.create({
   // As tall before the plans arrive as after.
   offer: { minHeight: 252, gap: space.md, padding: space.lg, paddingBottom: space.xs },
   empty: { alignItems: 'center', justifyContent: 'center' },
-  plans: { flexDirection: 'row', gap: 10 },
+  plans: { gap: 10 },
+  row: { flexDirection: 'row' },
+  half: { flex: 1 },
   terms: { fontSize: 12, lineHeight: 17 },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
+import Button from '../../components/Button';
 import { present } from '../../components/feedback/overlays';
 import { openPaywall } from '../../components/feedback/paywall';
 import Sheet from '../../components/feedback/Sheet';
@@ -12,6 +14,11 @@ import { usePhoneDate } from '../../hooks/usePhoneDate';
 import { useStores } from '../../hooks/useStores';
 import Benefits from './Benefits';
 import { useRestore } from './useRestore';
+
+const SUBSCRIPTIONS_PAGE = Platform.select({
+  ios: 'https://apps.apple.com/account/subscriptions',
+  default: 'https://play.google.com/store/account/subscriptions',
+});
 
 export default function SubscriptionSection(): ReactElement {
   const { t } = useTranslation();
@@ -40,8 +47,13 @@ export default function SubscriptionSection(): ReactElement {
         </Text>
         <Benefits />
         <Text variant="detail" color="secondary">
-          {t('pro.manage')}
+          {t('pro.manageHint')}
         </Text>
+        <Button
+          kind="outline"
+          label={t('pro.manage')}
+          onPress={() => Linking.openURL(SUBSCRIPTIONS_PAGE)}
+        />
       </Sheet>
     ));
   }

@@ -6,6 +6,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { ACCENTS, type ThemeColor } from '../../theme/accents';
 import { usePalette } from '../../theme/usePalette';
+import { useColumns } from './useColumns';
 
 interface SwatchProps {
   color: ThemeColor;
@@ -18,8 +19,13 @@ export default function Swatch({ color, selected, onPress }: SwatchProps): React
   const { t } = useTranslation();
   const { inverse } = usePalette();
   const { dark, light } = ACCENTS[color];
+  const width = `${99.9 / useColumns(78, 4)}%` as const;
   return (
-    <Touchable role="radio" aria-checked={selected} onPress={onPress} style={styles.swatch}>
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.swatch, { width }]}>
       <Svg aria-hidden width={56} height={56}>
         <Circle cx={28} cy={28} r={22} fill={dark} />
         <Path d="M50 28A22 22 0 0 1 17 47.05Z" fill={light} />
@@ -35,5 +41,5 @@ export default function Swatch({ color, selected, onPress }: SwatchProps): React
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: '25%', alignItems: 'center', gap: 2 },
+  swatch: { alignItems: 'center', gap: 2 },
 });

@@ -21,13 +21,13 @@ export default function XpSources({ totals }: XpSourcesProps): ReactElement {
     <View role="list" aria-label={t('profile.xpSources')} style={styles.list}>
       {SOURCES.map(source => (
         <View key={source} accessible role="listitem" style={styles.line}>
-          <Text variant="label" style={styles.name}>
-            {t(`profile.sources.${source}`)}
-          </Text>
-          <Text variant="detail" color="secondary" style={styles.figure}>
-            {`${format.number(totals[source])} × ${XP_PER[source]}`}
-          </Text>
-          <Text variant="label" style={styles.figure}>
+          <View style={styles.item}>
+            <Text variant="label">{t(`profile.sources.${source}`)}</Text>
+            <Text variant="detail" color="secondary" style={styles.figure}>
+              {`${format.number(totals[source])} × ${XP_PER[source]}`}
+            </Text>
+          </View>
+          <Text variant="label" style={[styles.figure, styles.total]}>
             {format.number(totals[source] * XP_PER[source])}
           </Text>
         </View>
@@ -38,7 +38,14 @@ export default function XpSources({ totals }: XpSourcesProps): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: 6, paddingHorizontal: space.gutter },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.sm },
-  name: { flexGrow: 1 },
-  figure: { minWidth: 64, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  line: { flexDirection: 'row', gap: space.sm },
+  item: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  total: { minWidth: 64, textAlign: 'right' },
+  figure: { fontVariant: ['tabular-nums'] },
 });
