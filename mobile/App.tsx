@@ -4,6 +4,8 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { providePaywall } from './src/components/feedback/paywall';
+// Metro loads a module at its first use, which would be after the first `useTranslation`.
+import './src/locales/i18n';
 import RootNavigator from './src/navigation/RootNavigator';
 import CrashScreen from './src/screens/launch/CrashScreen';
 import Launch from './src/screens/launch/Launch';
