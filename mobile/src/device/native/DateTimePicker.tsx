@@ -66,7 +66,8 @@ export default function DateTimePicker(props: DateTimePickerProps): ReactElement
       {...dates}
       isVisible={visible}
       mode={mode}
-      locale={language}
+      // Only by its locale does iOS give the app's 24-hour clock, and the day before the month.
+      locale={language === 'en' ? 'en-GB' : language}
       is24Hour
       isDarkModeEnabled
       customHeaderIOS={Header}
