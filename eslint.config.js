@@ -13,6 +13,7 @@ const STAND_INS = {
 };
 const UI_LAYERS = ['screens', 'components', 'navigation', 'theme', 'hooks'];
 const NATIVE = { group: ['**/device/native/**'], message: 'Use the device that App was handed.' };
+const HERMES_LACKS = 'Hermes and React Native lack this.';
 const REACT = { group: ['react', 'react-native', 'react-native-*'], message: 'No React here.' };
 
 /** Keeps a layer of the app from importing the layers named. */
@@ -74,18 +75,31 @@ module.exports = defineConfig(
     files: ['{mobile,contract,sheets}/src/**', 'mobile/App.tsx'],
     ignores: TESTS,
     rules: {
-      'no-restricted-globals': ['error', 'structuredClone', 'TextDecoder', 'Buffer'],
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'structuredClone',
+          'TextDecoder',
+          'Buffer',
+          'crypto',
+          'Iterator',
+          'FinalizationRegistry',
+          'SharedArrayBuffer',
+          'WebAssembly',
+        ].map(name => ({ name, message: HERMES_LACKS })),
+      ],
       'no-restricted-properties': [
         'error',
         ...[
           { property: 'toSorted' },
+          { property: 'throwIfAborted' },
+          { object: 'AbortSignal' },
+          { object: 'Array', property: 'fromAsync' },
           { object: 'Object', property: 'groupBy' },
           { object: 'Map', property: 'groupBy' },
-          ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map(property => ({
-            object: 'Intl',
-            property,
-          })),
-        ].map(rule => ({ ...rule, message: 'Hermes lacks this.' })),
+          { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+        ].map(rule => ({ ...rule, message: HERMES_LACKS })),
+        { property: 'source', message: "A phone's bundle rewrites regex literals: join strings." },
         { property: 'localeCompare', message: 'Very slow on Hermes: compare plain keys.' },
       ],
     },
