@@ -144,14 +144,27 @@ describe('writing CSV', () => {
     ).toBe('\ufeff日付\r\n0,,"a,b"\r\n');
   });
 
-  it.each(['=1+1', '+81', '-5', '@home', '＝A1', '=A1\nsecond line', "'=1", '1-2'])(
-    'keeps %j as text, and gives it back',
-    async text => {
-      const [[, cell]] = await cellsOf(csvWriter()([['a', text]]));
-      expect(cell).toBe(`'${text}`);
-      expect(unguard(cell)).toBe(text);
-    },
-  );
+  it.each([
+    '=1+1',
+    '+81',
+    '-5',
+    '@home',
+    '＝A1',
+    '=A1\nsecond line',
+    "'=1",
+    '1-2',
+    '３－４',
+    '007',
+    '1.10',
+    '(3)',
+    '5月17日',
+    'Jan 5',
+    'TRUE',
+  ])('keeps %j as text, and gives it back', async text => {
+    const [[, cell]] = await cellsOf(csvWriter()([['a', text]]));
+    expect(cell).toBe(`'${text}`);
+    expect(unguard(cell)).toBe(text);
+  });
 
   it('leaves an apostrophe that guards nothing', () => {
     expect(unguard("'90s night")).toBe("'90s night");
