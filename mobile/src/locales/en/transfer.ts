@@ -76,7 +76,7 @@ export const transfer = {
     freePreview: 'The preview is free. Importing needs Pro.',
     preview: 'Preview',
     complete: 'Import complete',
-    figures: { rides: 'Rides', visits: 'New visits', credits: 'Ridden before' },
+    figures: { rides: 'Rides', visits: 'Visits', credits: 'Ridden before' },
     rows: {
       read: 'Rows read',
       toImport: 'To import',
@@ -104,6 +104,7 @@ export const transfer = {
     column: 'Column {{number}}',
     whichRole: 'What is “{{name}}”?',
     ignored: 'Not imported',
+    unread: 'Columns not imported: {{names}}',
     columnsHint: 'Tap a column to change what it is read as.',
     guessed: 'Columns with no heading were told from their values. Check them.',
     pickAttractionColumn: 'Which column has the attractions’ names? Tap it, and choose Attraction.',
@@ -131,7 +132,9 @@ export const transfer = {
       own: 'Your own entry',
       skip: 'Leave out',
       skipped: 'Left out',
-      addAll: 'Add {{count, number}} unknown names as my own',
+      addAll: 'Add {{count, number}} unlisted as my own',
+      addRest: 'Add these {{count, number}} as my own',
+      maybe: 'Is it {{name}}?',
     },
 
     earlier: 'Earlier imports',

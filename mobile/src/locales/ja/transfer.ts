@@ -77,7 +77,7 @@ export const transfer: Translation<typeof english> = {
     freePreview: 'プレビューは無料、取り込みはPro限定です。',
     preview: 'プレビュー',
     complete: '取り込み完了',
-    figures: { rides: 'ライド', visits: '新しい来園', credits: '体験済み' },
+    figures: { rides: 'ライド', visits: '来園', credits: '体験済み' },
     rows: {
       read: '読み込んだ行',
       toImport: '取り込む行',
@@ -102,6 +102,7 @@ export const transfer: Translation<typeof english> = {
     column: '{{number}}列目',
     whichRole: '「{{name}}」の内容',
     ignored: '取り込まない',
+    unread: '取り込まない列：{{names}}',
     columnsHint: '列をタップすると、読み取り方を変更できます。',
     guessed: '見出しのない列は値から推定しました。確認してください。',
     pickAttractionColumn: 'アトラクション名の列をタップして、「アトラクション」を選んでください。',
@@ -129,7 +130,9 @@ export const transfer: Translation<typeof english> = {
       own: '自分で追加',
       skip: '取り込まない',
       skipped: '取り込まない',
-      addAll: '一覧にない{{count, number}}件をまとめて追加',
+      addAll: '一覧にない{{count, number}}件を追加',
+      addRest: '残り{{count, number}}件を自分で追加',
+      maybe: '{{name}}のこと？',
     },
 
     earlier: 'これまでの取り込み',

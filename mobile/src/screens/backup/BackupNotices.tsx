@@ -12,7 +12,7 @@ export default function BackupNotices(): ReactElement {
   const { t } = useTranslation();
   const { backupStatus, snapshots } = useStores();
   const isRestoring = useStore(backupStatus, state => state.isRestoring);
-  const stranded = useStore(snapshots, state => state.stranded);
+  const { stranded, repair } = useStore(snapshots);
   const previewRestore = usePreviewRestore();
 
   async function handleDiscard(): Promise<void> {
@@ -33,6 +33,11 @@ export default function BackupNotices(): ReactElement {
         <Notice title={t('snapshot.stranded')} hint={t('snapshot.strandedHint')}>
           <Button compact label={t('common.retry')} onPress={() => previewRestore(stranded)} />
           <Button compact kind="plain" label={t('snapshot.discard')} onPress={handleDiscard} />
+        </Notice>
+      )}
+      {repair && (
+        <Notice title={t('snapshot.repairable')} hint={t('snapshot.repairHint')}>
+          <Button compact label={t('snapshot.repair')} onPress={() => previewRestore(repair)} />
         </Notice>
       )}
       {isRestoring && (

@@ -14,10 +14,11 @@ export default function BackupRow(): ReactElement {
   const navigation = useNavigation();
   const { backupStatus, snapshots } = useStores();
   const { lastBackup, isRestoring } = useStore(backupStatus);
-  const { stranded, hasFailed } = useStore(snapshots);
+  const { stranded, repair, hasFailed } = useStore(snapshots);
   const warning =
     (isRestoring && t('restore.unfinished')) ||
     (stranded && t('snapshot.stranded')) ||
+    (repair && t('snapshot.repairable')) ||
     (hasFailed && t('snapshot.failed'));
   const last =
     lastBackup &&

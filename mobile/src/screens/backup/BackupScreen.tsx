@@ -10,6 +10,7 @@ import TopBar from '../../components/layout/TopBar';
 import ListRow from '../../components/ListRow';
 import { useLedger } from '../../hooks/useLog';
 import FaultNotice from '../home/FaultNotice';
+import { useMarkCount } from '../transfer/useMarkCount';
 import BackupNotices from './BackupNotices';
 import BackupTicket from './BackupTicket';
 import EraseButton from './EraseButton';
@@ -35,8 +36,9 @@ export default function BackupScreen(): ReactElement {
     rowHint: t('restore.pickHint'),
     run: () => previewRestore(),
   } as const;
-  // Someone who comes here with no visits has most likely changed phones.
-  const [main, other] = useLedger().entries.length > 0 ? [backUp, restore] : [restore, backUp];
+  // Someone who comes here with an empty log has most likely changed phones.
+  const [main, other] =
+    useLedger().entries.length + useMarkCount() > 0 ? [backUp, restore] : [restore, backUp];
 
   return (
     <Screen>

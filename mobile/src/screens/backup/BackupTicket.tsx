@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import { space } from '../../theme/tokens';
+import { useMarkCount } from '../transfer/useMarkCount';
 import { usePhoneTime } from './usePhoneTime';
 
 interface BackupTicketProps {
@@ -23,7 +24,9 @@ export default function BackupTicket({ hint, children }: BackupTicketProps): Rea
   const phoneTime = usePhoneTime();
   const last = useStore(useStores().backupStatus, state => state.lastBackup);
   const count = useLedger().entries.filter(({ entryAt }) => entryAt > (last?.at ?? '')).length;
-  const withoutBackup = count > 0 ? t('backup.onlyHere', { count }) : t('backup.empty');
+  const marks = useMarkCount();
+  const withoutVisits = marks > 0 ? t('import.creditCount', { count: marks }) : t('backup.empty');
+  const withoutBackup = count > 0 ? t('backup.onlyHere', { count }) : withoutVisits;
 
   return (
     <Ticket

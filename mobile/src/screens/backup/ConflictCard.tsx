@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
@@ -12,9 +12,13 @@ interface ConflictCardProps {
   conflict: Conflict;
 }
 
+/** With less room than this, one side goes under the other. */
+const SIDE_WIDTH = 100;
+
 export default function ConflictCard({ conflict }: ConflictCardProps): ReactElement {
   const { t } = useTranslation();
   const { subject, place, phone, backup } = useConflictTexts(conflict);
+  const side = [styles.side, { flexBasis: SIDE_WIDTH * useWindowDimensions().fontScale }];
   return (
     <Card accessible style={styles.card}>
       <View>
@@ -24,7 +28,7 @@ export default function ConflictCard({ conflict }: ConflictCardProps): ReactElem
         </Text>
       </View>
       <View style={styles.sides}>
-        <View style={styles.side}>
+        <View style={side}>
           <View style={styles.kept}>
             <Icon name="check-circle" size={14} color="accent" />
             <Text variant="caption" color="accent">
@@ -33,7 +37,7 @@ export default function ConflictCard({ conflict }: ConflictCardProps): ReactElem
           </View>
           <Text variant="detail">{phone}</Text>
         </View>
-        <View style={styles.side}>
+        <View style={side}>
           <Text variant="caption" color="secondary">
             {t('restore.inBackup')}
           </Text>
@@ -48,7 +52,7 @@ export default function ConflictCard({ conflict }: ConflictCardProps): ReactElem
 
 const styles = StyleSheet.create({
   card: { marginTop: space.md },
-  sides: { flexDirection: 'row', gap: space.lg },
-  side: { flex: 1, gap: 2 },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  side: { flexGrow: 1, flexShrink: 1, gap: 2 },
   kept: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -66,6 +66,11 @@ export default function RestoreScreen({ navigation, route }: ScreenProps<'Restor
           subtitle={t(`restore.gapHints.${gap}`)}
         />
       ))}
+      {adds && (
+        <Text variant="detail" color="secondary">
+          {t('restore.safe')}
+        </Text>
+      )}
       {conflicts.length > 0 && (
         <Section title={t('restore.conflicts', { count: conflicts.length })}>
           <Text variant="detail">{t('restore.conflictsHint')}</Text>
@@ -85,11 +90,6 @@ export default function RestoreScreen({ navigation, route }: ScreenProps<'Restor
         contentContainerStyle={styles.list}
       />
       <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
-        {adds && (
-          <Text variant="detail" color="secondary" centered>
-            {t('restore.safe')}
-          </Text>
-        )}
         <Button label={t(adds ? 'restore.action' : 'common.done')} onPress={handleRestore} />
       </View>
     </Screen>
@@ -99,5 +99,5 @@ export default function RestoreScreen({ navigation, route }: ScreenProps<'Restor
 const styles = StyleSheet.create({
   header: { gap: space.sm },
   list: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.md },
+  footer: { paddingHorizontal: space.gutter, paddingTop: space.md },
 });

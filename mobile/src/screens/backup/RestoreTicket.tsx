@@ -71,7 +71,7 @@ export default function RestoreTicket({ preview }: RestoreTicketProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: space.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, paddingBottom: space.sm },
   line: { flexDirection: 'row', gap: space.md },
   name: { flex: 1 },
 });

@@ -5,16 +5,18 @@ import type { SnapshotState } from '../../store/backup/snapshotStore';
 import { useWorkDialog } from './useWorkDialog';
 
 /** Opens the preview of that snapshot, or else of a file that the user picks. */
-export function usePreviewRestore(): (stranded?: SnapshotState['stranded']) => Promise<void> {
+export function usePreviewRestore(): (snapshot?: SnapshotState['stranded']) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { device, restore } = useStores();
+  const { device, restore, snapshots } = useStores();
   const withDialog = useWorkDialog();
 
-  return async stranded => {
-    const file = stranded ?? (await device.documentPicker.pick('zip'));
+  return async snapshot => {
+    const file = snapshot ?? (await device.documentPicker.pick('zip'));
     if (file && (await withDialog(t('restore.reading'), () => restore.inspect(file)))) {
-      navigation.navigate('Restore', { isStrandedSnapshot: file === stranded });
+      navigation.navigate('Restore', {
+        isStrandedSnapshot: file.uri === snapshots.getState().stranded?.uri,
+      });
     }
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Card from '../../components/Card';
 import { choose } from '../../components/feedback/choose';
 import Tag from '../../components/Tag';
@@ -19,11 +19,14 @@ interface ColumnItemProps {
 }
 
 const SAMPLES_SHOWN = 4;
+/** With less room than this, the role goes under the heading. */
+const TEXTS_WIDTH = 110;
 
 export default function ColumnItem({ column, index }: ColumnItemProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { importer } = useStores();
+  const { fontScale } = useWindowDimensions();
   const name = column.heading || t('import.column', { number: index + 1 });
   const labelOf = (role: Role | null): string => t(role ? `columns.${role}` : 'import.ignored');
 
@@ -44,7 +47,7 @@ export default function ColumnItem({ column, index }: ColumnItemProps): ReactEle
   return (
     <Touchable onPress={handlePress}>
       <Card style={styles.card}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: TEXTS_WIDTH * fontScale }]}>
           <Text variant="strong" color={column.role ? 'text' : 'secondary'} numberOfLines={2}>
             {name}
           </Text>
@@ -59,6 +62,6 @@ export default function ColumnItem({ column, index }: ColumnItemProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
-  texts: { flex: 1 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.md },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Icon, { type IconName } from '../../components/Icon';
@@ -12,10 +11,12 @@ import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import { totalsOf } from '../../domain/progress/totals';
 import { EXPORT_TABLES, type ExportTable } from '../../domain/transfer/exportTables';
+import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/useLog';
 import { useStores } from '../../hooks/useStores';
 import FaultNotice from '../home/FaultNotice';
 import ActionBar from './ActionBar';
+import { useMarkCount } from './useMarkCount';
 
 const ICONS: Record<ExportTable, IconName> = {
   rides: RECORD_ICONS.ride,
@@ -25,16 +26,17 @@ const ICONS: Record<ExportTable, IconName> = {
 
 export default function ExportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { exporter, credits, jobs } = useStores();
+  const { exporter, jobs } = useStores();
+  const format = useFormat();
   const ledger = useLedger();
-  const hasCredits = useStore(credits, marked => Object.keys(marked).length > 0);
+  const marks = useMarkCount();
   const counts = { ...totalsOf(ledger), visits: ledger.entries.length };
   useEffect(() => jobs.cancel, [jobs]);
 
   return (
     <Screen>
       <TopBar title={t('export.title')} />
-      {counts.visits === 0 && !hasCredits ? (
+      {counts.visits + marks === 0 ? (
         <Page>
           <EmptyState icon="table" title={t('export.emptyTitle')} hint={t('export.emptyHint')} />
         </Page>
@@ -47,7 +49,10 @@ export default function ExportScreen(): ReactElement {
               <ListRow
                 key={table}
                 icon={ICONS[table]}
-                title={t(`units.${table}`, { count: counts[table] })}
+                title={format.line(
+                  t(`units.${table}`, { count: counts[table] }),
+                  table === 'rides' && marks > 0 && t('import.creditCount', { count: marks }),
+                )}
                 subtitle={t(`export.hints.${table}`)}
                 detail={<Icon name="export-variant" size={20} color="secondary" />}
                 onPress={() => exporter.share([table])}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Tabs from '../../components/Tabs';
 import Text from '../../components/Text';
 import { placesOf } from '../../domain/places/places';
-import { listsRides, type Column } from '../../domain/transfer/layout';
+import { listsRides, SAMPLE, type Column } from '../../domain/transfer/layout';
 import { withNewEntries } from '../../domain/transfer/plan';
 import {
   awaitsAnswer,
@@ -12,6 +12,7 @@ import {
   type NameQuestion,
   type UnresolvedRow,
 } from '../../domain/transfer/rideList';
+import { useFormat } from '../../hooks/useFormat';
 import { useStores } from '../../hooks/useStores';
 import type { Preview } from '../../store/transfer/preview';
 import ActionBar from './ActionBar';
@@ -36,6 +37,7 @@ type Item = NameQuestion | ListedRide | Column | UnresolvedRow;
 
 export default function ImportPreview({ preview }: ImportPreviewProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { catalog } = useStores();
   const { layout, list, plan, sheets, destination } = preview;
   const hasGuesses = layout.columns.some(({ isGuess }) => isGuess);
@@ -76,6 +78,12 @@ export default function ImportPreview({ preview }: ImportPreviewProps): ReactEle
     }
     if (tab === 'rides' && items.rides.length === 0) {
       return t(plan.rows.unresolved > 0 ? 'import.noneResolved' : 'import.allDuplicates');
+    }
+    const unread = layout.columns.flatMap(({ role, heading, samples }, index) =>
+      role || samples.length === 0 ? [] : heading || t('import.column', { number: index + 1 }),
+    );
+    if (tab === 'rides' && unread.length > 0) {
+      return t('import.unread', { names: format.line(...unread.slice(0, SAMPLE.columns)) });
     }
   }
 

@@ -21,12 +21,12 @@ export default function ImportResult({ plan, receipt, unresolved }: Result): Rea
         header={
           <>
             <ImportTicket isDone fileName={receipt.fileName} plan={plan} />
+            <Button compact kind="plain" label={t('import.undo')} onPress={() => undo(receipt)} />
             {unresolved.length > 0 && <Section title={t('import.tabs.faults')} />}
           </>
         }
       />
       <ActionBar>
-        <Button kind="plain" label={t('import.undo')} onPress={() => undo(receipt)} />
         <Button label={t('common.done')} onPress={useGoBack()} />
       </ActionBar>
     </>

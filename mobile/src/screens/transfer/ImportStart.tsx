@@ -21,14 +21,10 @@ export default function ImportStart(): ReactElement {
           {t('import.headline')}
         </Text>
         <Text color="secondary">{t('import.intro')}</Text>
+        {!isPro && <Text variant="label">{t('import.freePreview')}</Text>}
         <EarlierImports />
       </Page>
       <ActionBar>
-        {!isPro && (
-          <Text variant="detail" color="secondary" centered>
-            {t('import.freePreview')}
-          </Text>
-        )}
         <Button icon="folder-open" label={t('import.choose')} onPress={importer.chooseFile} />
       </ActionBar>
     </>

@@ -30,20 +30,17 @@ export default function ImportTicket({ fileName, plan, isDone }: ImportTicketPro
     <Ticket
       stub={lines.map(([label, count], index) => {
         const variant = index === lines.length - 1 ? 'label' : 'detail';
-        const color = count > 0 ? 'text' : 'secondary';
-        return (
+        return count === 0 && index < lines.length - 1 ? null : (
           <View
             key={label}
             accessible
             role="group"
             aria-label={`${label} ${number(count)}`}
             style={styles.line}>
-            <Text variant={variant} color={color} style={styles.label}>
+            <Text variant={variant} style={styles.label}>
               {label}
             </Text>
-            <Text variant={variant} color={color}>
-              {number(count)}
-            </Text>
+            <Text variant={variant}>{number(count)}</Text>
           </View>
         );
       })}>

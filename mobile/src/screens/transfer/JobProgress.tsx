@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
-  progress: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: space.sm },
+  progress: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: space.sm },
 });

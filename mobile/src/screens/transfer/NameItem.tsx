@@ -35,7 +35,7 @@ export default function NameItem({ question }: NameItemProps): ReactElement {
     }
     const park = await present<NameAnswer>(close => (
       <NameSheet
-        listedOnly
+        isFollowUp
         title={t('import.names.whereOwn', { name })}
         question={{ kind: 'park', parkId: null, candidateIds: [], answer: null }}
         onClose={close}
@@ -57,6 +57,9 @@ export default function NameItem({ question }: NameItemProps): ReactElement {
     }
     if (answer) {
       return t(answer.kind === 'own' ? 'import.names.own' : 'import.names.skipped');
+    }
+    if (candidateIds.length === 1) {
+      return t('import.names.maybe', { name: format.name(places[kind](candidateIds[0])) });
     }
     return t(candidateIds.length > 0 ? `import.names.choose.${kind}` : 'import.names.notListed');
   }

@@ -2,10 +2,8 @@ import { chunk, keyBy } from 'es-toolkit';
 import type { Extras } from '../../domain/backup/format';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { BATCH_KEYS, type Records } from '../records';
-import { StorageError } from '../storageError';
 import { visitKey } from '../visitRecords';
-import { NoRoom } from './room';
-import { tryTwice, type Snapshot, type SnapshotFiles } from './snapshotFiles';
+import { isPhoneAtFault, type Snapshot, type SnapshotFiles } from './snapshotFiles';
 
 /** The stored records that hold a backup's extras, by their keys. */
 export function extrasAsRecords(extras: Extras): Record<string, unknown> {
@@ -41,10 +39,10 @@ export async function adoptSnapshot(
   await clear();
   for (const snapshot of snapshots) {
     try {
-      await tryTwice(() => copyIn(records, snapshot));
+      await files.tryTwice(snapshot.path, () => copyIn(records, snapshot));
       break;
     } catch (error) {
-      if (error instanceof StorageError || error instanceof NoRoom) {
+      if (isPhoneAtFault(error)) {
         throw error;
       }
       unopenedPaths.push(snapshot.path);

@@ -2,6 +2,8 @@ import { orderBy } from 'es-toolkit';
 import type { Manifest } from '../../domain/backup/format';
 import { MEGABYTE } from '../../domain/backup/layout';
 import type { Visit } from '../../domain/visits/visit';
+import { StorageError } from '../storageError';
+import { visitKey } from '../visitRecords';
 import { BackupReader, type Files } from './backupReader';
 import { LogWriter, type Heading } from './logWriter';
 import { NoRoom } from './room';
@@ -14,6 +16,7 @@ const STRANDED = 'stranded';
 
 const STAGING = 'snapshot';
 const UNPACKED = 'snapshot-unpacked';
+const PROBE = `${UNPACKED}/probe`;
 
 /** Few, so that a tap never waits long behind the writing of one page. */
 const VISITS_PER_PAGE = 20;
@@ -32,15 +35,15 @@ export interface FoundSnapshots {
   unopenedPaths: string[];
 }
 
-export interface Stranded {
+export interface SnapshotFile {
   path: string;
   uri: string;
   size: number | null;
 }
 
-/** One slip of the file system must not pass for a damaged snapshot. */
-export function tryTwice<T>(work: () => Promise<T>): Promise<T> {
-  return work().catch(work);
+/** Whether an error says nothing about the snapshot, so that a later try can do better. */
+export function isPhoneAtFault(error: unknown): boolean {
+  return error instanceof StorageError || error instanceof NoRoom;
 }
 
 /** Two backups without photos, where the system's own backup finds them. They take turns. */
@@ -64,9 +67,9 @@ export class SnapshotFiles {
         continue;
       }
       try {
-        snapshots.push(await tryTwice(() => this.open(path, `${UNPACKED}/${slot}`)));
+        snapshots.push(await this.tryTwice(path, () => this.open(path, `${UNPACKED}/${slot}`)));
       } catch (error) {
-        if (error instanceof NoRoom) {
+        if (isPhoneAtFault(error)) {
           throw error;
         }
         unopenedPaths.push(path);
@@ -76,6 +79,11 @@ export class SnapshotFiles {
       snapshots: orderBy(snapshots, [({ manifest }) => manifest.snapshot?.serial], ['desc']),
       unopenedPaths,
     };
+  }
+
+  /** A snapshot counts as damaged only if it fails again on a phone whose files have just worked. */
+  tryTwice<T>(path: string, work: () => Promise<T>): Promise<T> {
+    return work().catch(() => this.probe(path).then(work));
   }
 
   /** Takes the slot that `newestPath` is not in, and gives its path. */
@@ -104,16 +112,42 @@ export class SnapshotFiles {
     await documents.remove(path);
   }
 
-  async nextStranded(): Promise<Stranded | null> {
+  async describe(path: string): Promise<SnapshotFile> {
     const { documents } = this.files;
-    const [name] = await documents.list(STRANDED);
-    const path = `${STRANDED}/${name}`;
-    return name ? { path, uri: documents.uriOf(path), size: await documents.sizeOf(path) } : null;
+    return { path, uri: documents.uriOf(path), size: await documents.sizeOf(path) };
+  }
+
+  async nextStranded(): Promise<SnapshotFile | null> {
+    const [name] = await this.files.documents.list(STRANDED);
+    return name ? this.describe(`${STRANDED}/${name}`) : null;
+  }
+
+  /** The storage keys of the visits that either snapshot holds. */
+  async visitKeys(): Promise<Set<string>> {
+    const keys = new Set<string>();
+    for (const { reader, manifest } of (await this.find()).snapshots) {
+      await reader.readVisits(manifest, {}, async page =>
+        page.forEach(({ id }) => keys.add(visitKey(id))),
+      );
+    }
+    return keys;
   }
 
   async removeAll(): Promise<void> {
     await this.files.documents.remove(FOLDER);
     await this.files.documents.remove(STRANDED);
+  }
+
+  private async probe(path: string): Promise<void> {
+    const { cache, documents } = this.files;
+    try {
+      await documents.readBytes(path, 0, 1);
+      await cache.writeText(PROBE, path);
+      await cache.readText(PROBE);
+      await cache.remove(PROBE);
+    } catch (error) {
+      throw new StorageError('write', error);
+    }
   }
 
   private async open(path: string, subfolder: string): Promise<Snapshot> {

@@ -23,7 +23,7 @@ async function makeWay({ faults, records }: Logbook, id: string): Promise<boolea
   if (!(await records.read([key]).catch(() => null))) {
     return false;
   }
-  await records.copy(key, `unreadable/${key}/${Date.now()}`);
+  await records.setAside(key);
   await records.write({ [key]: null });
   faults.setState(current => omit(current, [key]), true);
   return true;

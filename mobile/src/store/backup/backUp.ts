@@ -4,7 +4,7 @@ import { toInstant, wallTimeOf, type Instant } from '../../domain/time';
 import { OUTGOING, writeBackup, type WrittenBackup } from '../../storage/backup/backupWriter';
 import type { Job, Jobs } from '../jobs';
 import type { BackupStatusStore } from './backupStatus';
-import { countOmitted, extrasOf, type Logbook } from './extras';
+import { extrasOf, omittedKeys, type Logbook } from './extras';
 import { refuseAsFileFault } from './fileFaults';
 
 /**
@@ -24,7 +24,7 @@ export function createBackUp(stores: Logbook, status: BackupStatusStore, jobs: J
       createdAt: at,
       history: log.history(),
       extras: extrasOf(stores),
-      unreadable: countOmitted(faults.getState()),
+      unreadable: omittedKeys(faults.getState()).length,
     };
     return writeBackup(device, source, begin);
   }

@@ -18,10 +18,10 @@ export function extrasOf({ badges, catalog, credits, settings }: Logbook): Extra
   };
 }
 
-/** How many of the records that could not be opened belong in a backup. */
-export function countOmitted(faults: Faults): number {
+/** The keys of the records that could not be opened, and that belong in a backup. */
+export function omittedKeys(faults: Faults): string[] {
   const extras = extrasAsRecords(NO_EXTRAS);
-  return Object.keys(faults).filter(key => key in extras || key.startsWith(visitKey(''))).length;
+  return Object.keys(faults).filter(key => key in extras || key.startsWith(visitKey('')));
 }
 
 /** Badges go first, or a launch after a kill would earn them again under today's date. */

@@ -5,11 +5,12 @@ import { NO_EXTRAS } from '../../domain/backup/format';
 import { stampOf } from '../../domain/backup/stamp';
 import { SECOND, toInstant, type Instant } from '../../domain/time';
 import type { Heading } from '../../storage/backup/logWriter';
-import type { SnapshotFiles, Stranded } from '../../storage/backup/snapshotFiles';
+import type { SnapshotFile, SnapshotFiles } from '../../storage/backup/snapshotFiles';
 import { createSerial } from '../../storage/serial';
-import type { ReadonlyStore } from '../recordStore';
+import { visitKey } from '../../storage/visitRecords';
+import type { Faults, ReadonlyStore } from '../recordStore';
 import type { BackupStatusStore } from './backupStatus';
-import { extrasOf, type Logbook } from './extras';
+import { extrasOf, omittedKeys, type Logbook } from './extras';
 
 /** Long enough after a launch or a save to be in the way of neither. */
 export const SNAPSHOT_DELAY = 20 * SECOND;
@@ -19,15 +20,17 @@ export interface SnapshotState {
   takenAt: Instant | null;
   /** A snapshot of part of the log would soon have replaced both whole ones. */
   isPaused: boolean;
+  /** The newest snapshot, while it can bring back a record that the phone can no longer read. */
+  repair: SnapshotFile | null;
   hasFailed: boolean;
   /** A snapshot from an earlier phone that this one could not open when it was set up. */
-  stranded: Stranded | null;
+  stranded: SnapshotFile | null;
 }
 
 export interface SnapshotStore extends ReadonlyStore<SnapshotState> {
   /** Takes a snapshot, if the log has changed and is whole. Never rejects: see `hasFailed`. */
   refresh(): Promise<void>;
-  discard(stranded: Stranded): Promise<void>;
+  discard(stranded: SnapshotFile): Promise<void>;
   /** Removes the snapshots, and takes none while `work` runs, nor ever again if it succeeds. */
   endWith(work: () => Promise<void>): Promise<void>;
   start(): Unsubscribe;
@@ -42,6 +45,7 @@ export function createSnapshotStore(
   const { setState, ...store } = createStore<SnapshotState>(() => ({
     takenAt: null,
     isPaused: false,
+    repair: null,
     hasFailed: false,
     stranded: null,
   }));
@@ -50,6 +54,8 @@ export function createSnapshotStore(
   let newest: { path: string; manifest: Heading } | null | undefined;
   /** The log as it was when a snapshot was last known to match it. */
   let matched: object | undefined;
+  /** The faults that were last looked up in the snapshots, and whether those hold any of them. */
+  let checked = { faults: {} as Faults, isHeld: false };
   let isEnded = false;
 
   async function look(): Promise<void> {
@@ -57,13 +63,29 @@ export function createSnapshotStore(
     newest = (await files.find()).snapshots[0] ?? null;
   }
 
+  async function holdsWhatIsLost(current: Faults): Promise<boolean> {
+    if (checked.faults !== current) {
+      const lost = omittedKeys(current);
+      const held = lost.length > 0 ? await files.visitKeys() : null;
+      const isHeld = lost.some(key => held?.has(key) || !key.startsWith(visitKey('')));
+      checked = { faults: current, isHeld };
+    }
+    return checked.isHeld;
+  }
+
   async function take(): Promise<void> {
     if (newest === undefined) {
       await look();
     }
     await log.loadAll();
-    const isPaused = Object.keys(faults.getState()).length > 0 || status.getState().isRestoring;
-    setState({ isPaused });
+    // A newer version's snapshots can't be looked into.
+    const hasNewer = Object.values(faults.getState()).includes('newer');
+    const repair =
+      newest && !hasNewer && (await holdsWhatIsLost(faults.getState()))
+        ? await files.describe(newest.path)
+        : null;
+    const isPaused = hasNewer || repair !== null || status.getState().isRestoring;
+    setState({ isPaused, repair });
     if (isPaused) {
       return;
     }
@@ -79,7 +101,7 @@ export function createSnapshotStore(
     if (!isCurrent) {
       const manifest = {
         createdAt: toInstant(Date.now()),
-        omitted: { records: 0, photos: 0 },
+        omitted: { records: omittedKeys(faults.getState()).length, photos: 0 },
         snapshot: { serial: (last?.snapshot?.serial ?? 0) + 1, stamp },
         extras,
       };

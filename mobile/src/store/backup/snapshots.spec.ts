@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { PhoneStorage } from '../../../../test/doubles/phoneStorage';
 import { createTestDevice } from '../../../../test/doubles/testDevice';
 import { launch } from '../../../../test/support/app';
@@ -137,6 +138,31 @@ it.each([
   expect(await logOn(newPhone(device))).toEqual(newer);
 });
 
+it('brings back a visit that the phone can no longer read, and then carries on', async () => {
+  const { device, log, newer } = await withTwoSnapshots();
+  device.storage.values.set(`visit/${log.history().at(-1).id}`, '{');
+  const app = await launch(device);
+  await app.snapshots.refresh();
+
+  await app.restore.inspect(app.snapshots.getState().repair);
+  await app.restore.apply();
+  await app.snapshots.refresh();
+
+  expect(await logOn(device)).toEqual(newer);
+  expect(app.snapshots.getState()).toMatchObject({ isPaused: false, repair: null });
+});
+
+it.each(['visit/in-no-snapshot', 'backupStatus'])('carries on past an unreadable %s', async key => {
+  const { device, visitId } = await withTwoSnapshots();
+  device.storage.values.set(key, '{');
+  const app = await launch(device);
+  await ride(app, visitId);
+
+  await app.snapshots.refresh();
+
+  expect(await logOn(newPhone(device))).toEqual(await logOn(device));
+});
+
 it('never fills storage that has been in use, even one that is now empty', async () => {
   const old = await withTwoSnapshots();
   const emptied = (await launch()).device.storage;
@@ -181,6 +207,18 @@ it.each([
     expect(read(device, stranded.path)).toEqual(harmed);
   },
 );
+
+it.each([2, 3, 8])('takes no snapshot for damaged after %i failed writes in a row', async times => {
+  const old = await withTwoSnapshots();
+  const device = newPhone(old.device);
+  const writeText = jest.spyOn(device.cache, 'writeText');
+  range(times).forEach(() => writeText.mockRejectedValueOnce(new Error('EIO')));
+
+  await expect(launch(device)).rejects.toThrow('storage.writeFailed');
+  writeText.mockRestore();
+
+  expect(await logOn(device)).toEqual(old.newer);
+});
 
 it('lets the user restore a snapshot that would not open at first', async () => {
   const old = await usedApp();
