@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/layout/Screen';
+import { space } from '../../theme/tokens';
 
 interface FailureScreenProps {
   title: string;
@@ -25,5 +26,5 @@ export default function FailureScreen({ title, hint, onRetry }: FailureScreenPro
 }
 
 const styles = StyleSheet.create({
-  centre: { flex: 1, justifyContent: 'center' },
+  centre: { flex: 1, justifyContent: 'center', paddingHorizontal: space.gutter },
 });
