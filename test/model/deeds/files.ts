@@ -15,7 +15,7 @@ function addListedRide(facts, seen, { date, parkId, attractionId, count, note })
 
 export const FILE_DEEDS = {
   /** A day of its own, one that the log may have, an attraction that the catalog lacks and a credit. */
-  async importList({ app, dice, facts: before, memory, visit, label: note, serial }) {
+  async importList({ app, dice, facts: known, memory, visit, label: note, serial }) {
     const anyDay = () => ({
       parkId: dice.pick(PARKS).id,
       date: addDays('2026-01-01', -dice.between(0, 800)),
@@ -41,6 +41,7 @@ export const FILE_DEEDS = {
       inSteps: true,
       run: () => app.importer.commit(),
       effect(facts, seen) {
+        const before = { ...known, ...facts };
         const ownId = newId(facts, seen, 'own', ({ name }) => name === ownName);
         facts[`own/${ownId}`] = { name: ownName, parkId: rows[2].parkId };
         facts[`credit/${credit.id}`] = {};
