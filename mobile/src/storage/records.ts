@@ -1,4 +1,4 @@
-import { chunk, noop, range } from 'es-toolkit';
+import { chunk, noop, range, zipObject } from 'es-toolkit';
 import type { KeyValueStorage } from '../device/keyValueStorage';
 import { seal, unseal, type Stored } from './envelope';
 import { createSerial } from './serial';
@@ -70,14 +70,15 @@ export class Records {
 
   /** Keeps a copy of a record's text, readable or not, before it is replaced. */
   setAside(key: string): Promise<void> {
-    return this.inOrder(() => this.copy(key, `unreadable/${key}/${Date.now()}`));
-  }
-
-  async copy(from: string, to: string): Promise<void> {
-    const keys = [from, ...partKeys(from, this.partCounts.get(from) ?? 0)];
-    const texts = await this.readTexts(keys);
-    const copies = keys.map((key, index) => [to + key.slice(from.length), texts[index] ?? '']);
-    await this.set(Object.fromEntries(copies));
+    return this.inOrder(async () => {
+      const copyKey = `unreadable/${key}/${Date.now()}`;
+      const withParts = (head: string): string[] => [
+        head,
+        ...partKeys(head, this.partCounts.get(key) ?? 0),
+      ];
+      const texts = (await this.readTexts(withParts(key))).map(text => text ?? '');
+      await this.set(zipObject(withParts(copyKey), texts));
+    });
   }
 
   /** Refuses every later write, so that work still under way can't put back what is erased. */
