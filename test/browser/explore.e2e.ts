@@ -19,7 +19,9 @@ test('a cluster zooms in, and parks that share a point can each be reached', asy
   await app.open();
   await openTab(page, 'Map');
   const atFirst = await inView();
-  await button(page, /^\d{2,} parks$/).first().dispatchEvent('click');
+  await button(page, /^\d{2,} parks$/)
+    .first()
+    .dispatchEvent('click');
   await expect.poll(inView).toBeLessThan(atFirst);
 
   await find(page, 'namco wonder eggs', /^Namco Wonder Eggs/);
@@ -88,6 +90,13 @@ test('an attraction’s link to its park goes back there, and adds no screen', a
   await expect(page.getByRole('tab', { name: 'Photos' })).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByRole('searchbox')).toHaveValue('fuji-q');
+});
+
+test('typing a prefecture leads to its parks', async ({ app, page }) => {
+  await app.open();
+  await find(page, '千葉', /^Show all in Chiba/);
+  await expect(button(page, 'Area: Chiba')).toBeVisible();
+  await expect(button(page, /^Tokyo Disneyland Chiba/)).toBeVisible();
 });
 
 test('filters combine, and a ride marked as ridden before leaves what is left', async ({

@@ -6,6 +6,7 @@ export const explore = {
     area: 'Area',
     areaTitle: 'Prefecture or country',
     anywhere: 'Anywhere',
+    inArea: 'Show all in {{area}}',
     overseas: 'Overseas',
     genre: 'Genre',
     anyGenre: 'Any genre',

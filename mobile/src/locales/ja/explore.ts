@@ -9,6 +9,7 @@ export const explore: Translation<typeof english> = {
     area: 'エリア',
     areaTitle: '都道府県・国',
     anywhere: 'すべて',
+    inArea: '{{area}}で絞り込む',
     overseas: '海外',
     genre: 'ジャンル',
     anyGenre: 'すべて',

@@ -15,16 +15,20 @@ import {
   type Hit,
 } from '../../domain/explore/filters';
 import type { Attraction, Park } from '../../domain/places/places';
+import type { Scope } from '../../domain/progress/completion';
 import { useExplored } from '../../hooks/useExplored';
 import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../theme/tokens';
 import AttractionRow from '../attraction/AttractionRow';
 import ParkLink from '../park/ParkLink';
+import AreaShortcut from './AreaShortcut';
 
 interface SearchResultsProps {
   query: string;
   filters: Filters;
   onFilter: (filters: Filters) => void;
+  /** What was typed is the name of this area, and gives way to its filter. */
+  onArea: (scope: Scope) => void;
 }
 
 const PAGE = 50;
@@ -44,7 +48,7 @@ function renderHit({ item }: { item: Hit }): ReactElement {
   );
 }
 
-function SearchResults({ query, filters, onFilter }: SearchResultsProps): ReactElement {
+function SearchResults({ query, filters, onFilter, onArea }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { clearance } = useTabBarLayout();
@@ -85,7 +89,9 @@ function SearchResults({ query, filters, onFilter }: SearchResultsProps): ReactE
             </Text>
             <Button kind="plain" compact {...clear} />
           </View>
-        ) : null
+        ) : (
+          <AreaShortcut query={query} onChoose={onArea} />
+        )
       }
       ListEmptyComponent={
         <EmptyState

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import Screen from '../../components/layout/Screen';
 import { hasFilters, NO_FILTERS } from '../../domain/explore/filters';
+import type { Scope } from '../../domain/progress/completion';
 import FilterChips from './FilterChips';
 import SearchPill from './SearchPill';
 import SearchResults from './SearchResults';
@@ -23,6 +24,11 @@ export default function SearchScreen(): ReactElement {
     setTyped('');
     setFilters(NO_FILTERS);
   }, []);
+  const handleArea = useCallback((scope: Scope) => {
+    Keyboard.dismiss();
+    setTyped('');
+    setFilters(current => ({ ...current, scope }));
+  }, []);
   const isSearching = query !== '' || hasFilters(filters);
   useBackWhile(isSearching, leave);
 
@@ -37,7 +43,7 @@ export default function SearchScreen(): ReactElement {
       />
       <FilterChips filters={filters} onChange={setFilters} />
       {isSearching ? (
-        <SearchResults query={query} filters={filters} onFilter={setFilters} />
+        <SearchResults query={query} filters={filters} onFilter={setFilters} onArea={handleArea} />
       ) : (
         <Suggestions onFilter={setFilters} />
       )}
