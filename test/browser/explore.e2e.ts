@@ -140,8 +140,7 @@ test('an added park gets a common ride, is renamed, and merges with its records'
   await button(page, 'Check in').click();
   await page.getByRole('searchbox').fill('Qqq');
   await button(page, /^Add “Qqq”/).click();
-  await button(page, 'Add').click();
-  await answer(page, 'Check in');
+  await button(page, 'Add and check in').click();
   await button(page, 'Ride').click();
   await button(page, 'Go-karts').click();
   await expect(page.getByRole('link', { name: /^Go-karts/ })).toBeVisible();

@@ -1,5 +1,5 @@
 import { expect } from '../support';
-import { answer, button, chip, field, openTab, starting } from '../support/steps';
+import { button, chip, field, openTab, starting } from '../support/steps';
 import { tour, type Tour } from '../support/tour';
 
 const FAN = { log: 'fan', now: '2026-05-02T12:00+09:00' } as const;
@@ -57,6 +57,13 @@ tour('Map', FAN, async walk => {
   await checkSheet('map parks at one point');
 });
 
+tour('Map on a phone that has none', {}, async ({ page, t, check }) => {
+  await page.evaluate('device.MapCanvas = null');
+  await openTab(page, t('tabs.Map'));
+  await expect(button(page, t('map.raise'))).toBeHidden();
+  await check('map as a list');
+});
+
 tour('Park and Attraction Detail with a log', { ...FAN, plan: 'pro' }, async walk => {
   const { page, t, check } = walk;
   await open(walk, 'tokyo disneyland', /^(Tokyo Disneyland|東京ディズニーランド)/);
@@ -109,8 +116,7 @@ tour('The user’s own entries', {}, async walk => {
   await button(page, t('checkIn.action')).click();
   await page.getByRole('searchbox').fill(name);
   await button(page, starting(t('parkPicker.addNamed', { name }))).click();
-  await button(page, t('common.add')).click();
-  await answer(page, t('checkIn.action'));
+  await button(page, t('parkPicker.addAndCheckIn')).click();
   await page.getByRole('link', { name }).click();
   await check('own park');
   await back(walk);

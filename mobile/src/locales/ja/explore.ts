@@ -98,7 +98,7 @@ export const explore: Translation<typeof english> = {
     lostCoasters: '引退コースター',
     lostList: '引退コースター：{{names}}',
     comma: '、',
-    inView_other: 'この範囲に{{count, number}}パーク',
+    inView_other: 'この範囲に{{count, number}}件',
     samePoint: 'この場所のパーク',
     raise: '一覧を広げる',
     lower: 'マップを表示',

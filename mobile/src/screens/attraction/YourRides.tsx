@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChipRow from '../../components/ChipRow';
 import Figure from '../../components/Figure';
-import Icon, { type IconName } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
@@ -33,21 +33,11 @@ export default function YourRides({ attraction }: YourRidesProps): ReactElement 
     [total, history, attraction],
   );
 
-  const valueOf = (text: string): ReactElement => (
-    <Text variant="detail" style={styles.value}>
-      {text}
-    </Text>
-  );
   const dayRow = (icon: IconName, title: string, visit: Visit): ReactElement => (
     <ListRow
       icon={icon}
       title={title}
-      detail={
-        <>
-          {valueOf(format.date(visit.date, 'short'))}
-          <Icon name="chevron-right" size={20} color="secondary" />
-        </>
-      }
+      subtitle={format.date(visit.date)}
       onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
     />
   );
@@ -78,7 +68,7 @@ export default function YourRides({ attraction }: YourRidesProps): ReactElement 
             <ListRow
               icon="seat-passenger"
               title={t('attraction.usualSeat')}
-              detail={valueOf(rides.usualSeat ? format.seat(rides.usualSeat) : UNKNOWN)}
+              subtitle={rides.usualSeat ? format.seat(rides.usualSeat) : UNKNOWN}
             />
           </>
         )}
@@ -90,5 +80,4 @@ export default function YourRides({ attraction }: YourRidesProps): ReactElement 
 
 const styles = StyleSheet.create({
   rows: { gap: space.sm },
-  value: { maxWidth: '50%', textAlign: 'right' },
 });

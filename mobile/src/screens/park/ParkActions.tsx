@@ -44,7 +44,7 @@ export default function ParkActions({ park }: ParkActionsProps): ReactElement {
   return (
     <View style={[styles.actions, { marginBottom: insets.bottom }]}>
       <Touchable onPress={handleAddPast} style={styles.past}>
-        <Text variant="label" centered style={styles.label}>
+        <Text variant="label" centered maxFontSizeMultiplier={1.5} style={styles.label}>
           {t('park.addPastVisit')}
         </Text>
         <ProLock compact />
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     borderColor: surfaces.light.text,
   },
   label: { flexShrink: 1 },
-  enter: { flex: 1, paddingHorizontal: space.sm },
+  enter: { minWidth: '48%', maxWidth: '60%', paddingHorizontal: space.sm },
 });

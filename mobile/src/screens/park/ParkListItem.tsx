@@ -5,8 +5,8 @@ import type { Park } from '../../domain/places/places';
 import { useFormat } from '../../hooks/useFormat';
 import AttractionRow from '../attraction/AttractionRow';
 import VisitStub from '../history/VisitStub';
-import PhotoGrid from '../photos/PhotoGrid';
 import type { ParkRow } from './parkRows';
+import PhotoLine from './PhotoLine';
 
 interface ParkListItemProps {
   park: Park;
@@ -32,6 +32,6 @@ export default function ParkListItem({ park, row }: ParkListItemProps): ReactEle
     case 'day':
       return <Section title={format.date(row.date)} />;
     case 'photos':
-      return <PhotoGrid photos={row.photos} />;
+      return <PhotoLine photos={row.photos} from={row.from} />;
   }
 }

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { shelve, type Shelf } from '../../domain/explore/lineUp';
 import type { Attraction, Park } from '../../domain/places/places';
 import { entriesByYear, type VisitEntry } from '../../domain/progress/ledger';
@@ -15,11 +15,10 @@ export type ParkRow = { key: string } & (
   | { kind: 'year'; date: LocalDate; count: number }
   | { kind: 'visit'; entry: VisitEntry }
   | { kind: 'day'; date: LocalDate }
-  | { kind: 'photos'; photos: Photo[] }
+  | { kind: 'photos'; photos: Photo[]; from: number }
 );
 
-/** Fills whole lines whether two or three fit across. */
-const PHOTOS_PER_ROW = 6;
+export const PHOTOS_PER_ROW = 3;
 
 export function attractionRows(attractions: readonly Attraction[], park: Park): ParkRow[] {
   return shelve(attractions, park).flatMap(([shelf, shelved]): ParkRow[] => [
@@ -42,10 +41,11 @@ export function photoRows(history: readonly Visit[], park: Park): ParkRow[] {
     .filter(visit => visit.parkId === park.id && visit.photos.length > 0)
     .flatMap((visit): ParkRow[] => [
       { kind: 'day', key: `day/${visit.id}`, date: visit.date },
-      ...chunk(visit.photos, PHOTOS_PER_ROW).map(photos => ({
+      ...range(0, visit.photos.length, PHOTOS_PER_ROW).map(from => ({
         kind: 'photos' as const,
-        key: photos[0].id,
-        photos,
+        key: visit.photos[from].id,
+        photos: visit.photos,
+        from,
       })),
     ]);
 }
