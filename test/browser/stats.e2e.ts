@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { button, checkIn, group, openTab } from './support/steps';
+import { button, checkIn, group, logADay, openTab } from './support/steps';
 
 const now = '2026-05-02T09:00+09:00';
 
@@ -62,6 +62,31 @@ test('each chart answers a tap with its value', async ({ app, page }) => {
     .first()
     .click();
   await expect(page.getByRole('listitem').nth(8)).toBeVisible();
+});
+
+test('a new ride shows in the Pro statistics on coming back', async ({ app, page }) => {
+  const top = group(page, 'Top attractions').getByRole('listitem');
+  await logADay(app, page, { plan: 'pro' });
+  await button(page, 'Back').click();
+  await openTab(page, 'Stats');
+  await expect(top).toHaveText(['Fujiyama3']);
+  await openTab(page, 'Home');
+  await button(page, /^Ride again/).click();
+  await openTab(page, 'Stats');
+  await expect(group(page, 'Rides 4')).toBeVisible();
+  await expect(top).toHaveText(['Fujiyama4']);
+});
+
+test('the period sheet opens with the chosen year in sight', async ({ app, page }) => {
+  const year = page.getByRole('radio', { name: '2023' });
+  await app.open({ now, log: 'fan', text: '2' });
+  await page.setViewportSize({ width: 320, height: 700 });
+  await openTab(page, 'Stats');
+  await button(page, /^Period/).click();
+  await year.click();
+  await button(page, 'All of 2023').click();
+  await button(page, 'Period: 2023').click();
+  await expect(year).toBeInViewport({ ratio: 0.9 });
 });
 
 test('Home, Stats and Wrapped still say 1 January in Los Angeles', async ({ app, page }) => {

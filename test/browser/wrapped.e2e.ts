@@ -3,16 +3,30 @@ import { button, logADay, openTab } from './support/steps';
 
 const position = page => page.getByRole('progressbar', { name: /^Page/ });
 
-test('the story turns by itself, waits under a finger, and follows taps and swipes', async ({
-  app,
-  page,
-}) => {
-  await logADay(app, page);
+/** Opens the story of one day in May, on a clock that moves only when it is told to. */
+async function play(page) {
   await button(page, 'Back').click();
   await openTab(page, 'Stats');
   await button(page, /^Wrapped/).click();
   await page.clock.pauseAt('2026-05-02T10:00+09:00');
   await button(page, 'May').click();
+}
+
+test('with a screen reader on, the story waits to be turned', async ({ app, page }) => {
+  await logADay(app, page);
+  await page.evaluate(() => void (window.device.isScreenReaderOn = async () => true));
+  await play(page);
+  await expect(button(page, 'Play')).toBeVisible();
+  await page.clock.runFor(6500);
+  await expect(position(page)).toHaveAccessibleName('Page 1 of 6');
+});
+
+test('the story turns by itself, waits under a finger, and follows taps and swipes', async ({
+  app,
+  page,
+}) => {
+  await logADay(app, page);
+  await play(page);
 
   async function expectPageAfter(ms: number, number: number) {
     await page.clock.runFor(ms);

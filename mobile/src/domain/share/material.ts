@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { once, orderBy } from 'es-toolkit';
 import { BADGES, type Badge } from '../badges/badges';
 import { earnedDates, type EarnedBadge } from '../badges/earned';
 import { ALL_TIME, monthOf, within, yearOf, type Period } from '../stats/period';
@@ -33,7 +33,19 @@ function badgesOf(earned: readonly EarnedBadge[]): Material['badges'] {
   return orderBy(badges, ['earnedAt', ({ badge }) => badge.threshold], ['desc']);
 }
 
-/** Null when the subject has no visit. */
+function coastersOf(
+  { credits, places }: WholeLog,
+  period: Period,
+  stats: Stats,
+): Material['coasters'] {
+  const logged = new Set(stats.attractions.map(({ id }) => id));
+  const undated = Object.keys(period === ALL_TIME ? credits : {}).filter(id => !logged.has(id));
+  return [...stats.attractions, ...undated.map(id => ({ id, count: 0 }))].filter(
+    ({ id }) => places.attraction(id).genre === 'coaster',
+  );
+}
+
+/** Null when the subject has no visit. What takes the whole log is worked out when a card asks. */
 export function materialOf(
   log: WholeLog,
   earned: readonly EarnedBadge[],
@@ -43,16 +55,26 @@ export function materialOf(
   const isOfVisit = 'visitId' in subject;
   const period = isOfVisit ? ALL_TIME : subject.period;
   const visit = within(period, log.history).find(({ id }) => !isOfVisit || id === subject.visitId);
-  const wrapped =
-    visit && wrappedOf(log, period || (isOfVisit ? monthOf : yearOf)(visit.date), today);
-  if (!visit || !wrapped) {
+  if (!visit) {
     return null;
   }
-  const stats = period === wrapped.period ? wrapped.stats : statsOf(log, period);
-  const logged = new Set(stats.attractions.map(({ id }) => id));
-  const undated = Object.keys(period === ALL_TIME ? log.credits : {}).filter(id => !logged.has(id));
-  const coasters = [...stats.attractions, ...undated.map(id => ({ id, count: 0 }))].filter(
-    ({ id }) => log.places.attraction(id).genre === 'coaster',
-  );
-  return { isOfVisit, visit, period, stats, wrapped, coasters, badges: badgesOf(earned) };
+  const storyPeriod = period || (isOfVisit ? monthOf : yearOf)(visit.date);
+  const wrapped = once(() => wrappedOf(log, storyPeriod, today));
+  const stats = once(() => (period === ALL_TIME ? statsOf(log, period) : wrapped().stats));
+  const coasters = once(() => coastersOf(log, period, stats()));
+  return {
+    isOfVisit,
+    visit,
+    period,
+    badges: badgesOf(earned),
+    get wrapped() {
+      return wrapped();
+    },
+    get stats() {
+      return stats();
+    },
+    get coasters() {
+      return coasters();
+    },
+  };
 }

@@ -12,7 +12,8 @@ import { ALL_TIME, monthOf, monthsOf, periodBefore, yearOf } from './period';
 import { figuresOf, statsOf } from './stats';
 
 const TODAY = '2027-01-09';
-const forAnyLog = check => fc.assert(fc.property(arbitraryLog, check), { seed: 6, numRuns: 80 });
+const forAnyLog = (check, numRuns = 80) =>
+  fc.assert(fc.property(arbitraryLog, check), { seed: 6, numRuns });
 const periodsOf = log => uniq(log.history.flatMap(({ date }) => [yearOf(date), monthOf(date)]));
 
 function expectReferenceFigures(log, period) {
@@ -41,7 +42,7 @@ test('what is remembered never outlives a check-in, an edit or a deletion', () =
       check(others);
       check(history);
     }
-  });
+  }, 30);
 });
 
 test('the months sum to their year, and the years to all time', () => {

@@ -40,12 +40,9 @@ function collageOf(newestFirst: readonly Visit[]): Wrapped['collage'] {
   return albums.flat().filter(entry => chosen.has(entry));
 }
 
-/** The story of a month or a year. Null when it has no visit. */
-export function wrappedOf(log: WholeLog, period: Period, today: LocalDate): Wrapped | null {
+/** The story of a month or a year that has a visit. */
+export function wrappedOf(log: WholeLog, period: Period, today: LocalDate): Wrapped {
   const visits = within(period, log.history);
-  if (visits.length === 0) {
-    return null;
-  }
   const stats = statsOf(log, period);
   const earlier = periodBefore(period);
   const before = { ...figuresOf(within(earlier, log.history), log.places), period: earlier };

@@ -29,7 +29,7 @@ export default function TemplateStrip({
   const palette = usePalette();
   const miniatures = useMemo(
     () =>
-      TEMPLATES.filter(({ count }) => count?.({ material, options }) !== 0).map(template => ({
+      TEMPLATES.filter(({ isEmpty }) => !isEmpty?.(material)).map(template => ({
         template,
         picture: (
           <PosterFrame format="square" width={SIDE} pixels={WIDTH} cornerRadius={radius.tag}>

@@ -8,6 +8,7 @@ import { FORMATS } from '../../domain/share/formats';
 import { materialOf } from '../../domain/share/material';
 import { StoresContext } from '../../hooks/useStores';
 import { DEFAULT_OPTIONS } from './cards/card';
+import ReceiptCard from './cards/ReceiptCard';
 import PosterFrame from './poster/PosterFrame';
 import { TEMPLATES } from './templates';
 
@@ -24,6 +25,24 @@ const material = materialOf(
   { visitId: visit.id },
   visit.date,
 );
+
+test('a card keeps to the park’s clock, and gives no time in the park without an exit', async () => {
+  const stores = await launch();
+  const abroad = aVisit('2026-05-02T21:00-07:00', { timeZone: 'America/Los_Angeles' });
+  const print = exitAt =>
+    render(
+      <StoresContext value={stores}>
+        <ReceiptCard material={{ visit: { ...abroad, exitAt } }} options={DEFAULT_OPTIONS} />
+      </StoresContext>,
+    );
+  print(null);
+  expect(screen.getByText('Sat 2 May 2026')).toBeOnTheScreen();
+  expect(screen.getByText(/^In at 21:00/)).toBeOnTheScreen();
+  expect(screen.queryByText('Time in the park')).toBeNull();
+  print('2026-05-03T07:30:00.000Z');
+  expect(screen.getByText(/^21:00 – 0:30/)).toBeOnTheScreen();
+  expect(screen.getByText('3 h 30 min')).toBeOnTheScreen();
+});
 
 describe.each(['story', 'square'])('on a phone with two pixels to a point, a %s', format => {
   test.each(TEMPLATES)(

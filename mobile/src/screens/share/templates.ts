@@ -14,7 +14,9 @@ export interface Template {
   name: 'summary' | 'timeline' | 'wrapped' | 'photo' | 'receipt' | 'map' | 'passport' | 'badge';
   Card: ComponentType<CardProps>;
   isPro?: boolean;
-  /** How many images it has, if not one. With none it is not offered. */
+  /** With nothing to show, it is not offered. */
+  isEmpty?(material: CardProps['material']): boolean;
+  /** How many images it has, if not one. */
   count?(card: Omit<CardProps, 'index'>): number;
   /** Its images belong together. Otherwise the user picks one. */
   sharesAll?: boolean;
@@ -56,5 +58,11 @@ export const TEMPLATES: Template[] = [
   { name: 'map', Card: MapCard, isPro: true },
   { name: 'passport', Card: PassportCard, isPro: true },
   { name: 'receipt', Card: ReceiptCard, isPro: true },
-  { name: 'badge', Card: BadgeCard, isPro: true, count: ({ material }) => material.badges.length },
+  {
+    name: 'badge',
+    Card: BadgeCard,
+    isPro: true,
+    isEmpty: ({ badges }) => badges.length === 0,
+    count: ({ material }) => material.badges.length,
+  },
 ];

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import Screen from '../../components/layout/Screen';
 import TopBar from '../../components/layout/TopBar';
 import Spinner from '../../components/Spinner';
+import { hasAnyIn } from '../../domain/stats/period';
 import { wrappedOf } from '../../domain/wrapped/wrapped';
 import type { ScreenProps } from '../../navigation/params';
 import { useWholeLog } from '../stats/useWholeLog';
@@ -15,7 +16,7 @@ export default function WrappedScreen({ route }: ScreenProps<'Wrapped'>): ReactE
   const log = useWholeLog();
   const today = useToday();
   const wrapped = useMemo(
-    () => (log && period ? wrappedOf(log, period, today) : null),
+    () => (log && period && hasAnyIn(period, log.history) ? wrappedOf(log, period, today) : null),
     [log, period, today],
   );
   if (period && !log) {

@@ -16,7 +16,7 @@ export default function SummaryCard({ material, options }: CardProps): ReactElem
   const { t } = useTranslation();
   const pick = usePick();
   const { ofVisit, ofPeriod } = useSummaries();
-  const { isOfVisit, visit, period, stats } = material;
+  const { isOfVisit, visit, period } = material;
   const scheme = recolored(SCHEMES.blue, options);
   const { soft, ground, pop } = scheme;
   const names = visit.companions.join(t('cards.nameSeparator'));
@@ -42,7 +42,7 @@ export default function SummaryCard({ material, options }: CardProps): ReactElem
     <Poster scheme={scheme} art={art}>
       <Centrepiece>
         <SummaryTicket
-          summary={isOfVisit ? ofVisit(visit) : ofPeriod(period, stats)}
+          summary={isOfVisit ? ofVisit(visit) : ofPeriod(period, material.stats)}
           width={pick(312, 300)}
           rows={pick(6, 4) - remarks.length}
           remarks={remarks}
