@@ -60,7 +60,7 @@ export const wrapped: Translation<typeof english> = {
     topPark: '来園最多：{{park}}',
     enteredAt: '{{time}}入園',
     coverage: '走行距離はライド{{total}}回のうち{{known}}回分',
-    more_other: 'ほか{{count, number}}件',
+    more: 'ほか{{count, number}}件',
     with: '{{names}}と一緒に',
     nameSeparator: '、',
     admitOne: '入園記念',

@@ -19,7 +19,7 @@ export default function StoryProgress({ page, progress, total }: StoryProgressPr
       accessible
       role="progressbar"
       aria-label={t('wrapped.position', { number: page + 1, total })}
-      aria-valuemin={1}
+      aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={page + 1}
       style={styles.bars}>
