@@ -32,7 +32,7 @@ test('a photo shared offline reaches a second user, small and bare, until it is 
 
   await app.restart();
   await openTab(page, 'Profile');
-  await button(page, 'Your shared photos').click();
+  await button(page, 'Your shared photos 1 waiting').click();
   await expect(page.getByText('Waiting to share')).toBeVisible();
   const upload = page.waitForResponse('**/api/photos');
   await app.setOffline(false);

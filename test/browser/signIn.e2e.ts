@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { DISPLAYS } from './support/phone';
 import { answer, button, checkIn, openTab } from './support/steps';
 
 const storedToken = page =>
@@ -55,6 +56,20 @@ test('the code comes in Japanese to someone who uses the app in it', async ({ ap
   await page.getByRole('textbox', { name: 'メールアドレス' }).fill(email);
   await button(page, 'コードを送信').click();
   expect((await app.mailTo(email))[0].subject).toContain('確認コード');
+});
+
+test('the field, its error and both buttons fit above the keyboard of the smallest phone', async ({
+  app,
+  page,
+}) => {
+  await app.open({ welcome: true });
+  await button(page, 'Sign in').click();
+  await page.getByRole('textbox').fill('mika@');
+  await app.setDisplay({ ...DISPLAYS.narrow, height: DISPLAYS.narrow.height / 2 });
+  await button(page, 'Send code').click();
+  for (const part of [page.getByRole('textbox'), page.getByRole('alert'), button(page, 'Back')]) {
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
 });
 
 test('a server that never answers gets a retry message, and logging works', async ({

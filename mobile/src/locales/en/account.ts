@@ -23,7 +23,7 @@ export const account = {
     sendCode: 'Send code',
     haveCode: 'I got a code anyway',
     codeTitle: 'Check your mail',
-    codeHint: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    codeHint: 'We sent a code, good for {{minutes}} minutes, to\n{{email}}',
     code: 'Code',
     badCode: 'Enter the 6 digits from the mail.',
     noMail: 'Nothing there? Look in your spam folder.',

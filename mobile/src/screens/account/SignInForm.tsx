@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import { codeField, emailField, wrappable, type SignInIntent } from '../../domain/community/signIn';
 import { useStores } from '../../hooks/useStores';
 import { fonts } from '../../theme/fonts';
+import { mostGrowth } from '../../theme/tokens';
 import SignInStep from './SignInStep';
 import { useStepForm } from './useStepForm';
 
@@ -50,6 +51,7 @@ export default function SignInForm({
         label: t('signIn.code'),
         inputMode: 'numeric',
         autoComplete: 'one-time-code',
+        maxFontSizeMultiplier: mostGrowth(styles.code.fontSize),
         style: styles.code,
       }}
       onSubmit={digits => session.signIn(sent.email, digits).then(onDone)}

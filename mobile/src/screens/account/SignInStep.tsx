@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../components/Button';
+import FormScroll from '../../components/forms/FormScroll';
 import type { InputProps } from '../../components/forms/Input';
+import KeyboardRoom from '../../components/forms/KeyboardRoom';
 import TextField from '../../components/forms/TextField';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
@@ -24,7 +26,7 @@ interface SignInStepProps {
   children: ReactNode;
 }
 
-/** One page of the white form. Its button stays above the keyboard. */
+/** One page of the white form. When the keyboard leaves little room, Back joins the button. */
 export default function SignInStep({
   form,
   title,
@@ -36,68 +38,74 @@ export default function SignInStep({
   children,
 }: SignInStepProps): ReactElement {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { offset } = form;
   const shake = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
   const handleSubmit = (): Promise<void> => form.submit(onSubmit);
   useBackButton(onBack);
+  const back = <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <StatusBar barStyle="dark-content" />
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
-        <IconButton
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={onBack}
-          style={styles.back}
-        />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-          <Text role="heading" variant="headline">
-            {title}
-          </Text>
-          <Text color="secondary">{hint}</Text>
-          <Animated.View style={[styles.field, shake]}>
-            <TextField
-              {...input}
-              {...(form.problem !== null && { invalid: true })}
-              control={form.control}
-              name="text"
-              autoFocus
-              autoCapitalize="none"
-              autoCorrect={false}
-              enterKeyHint="go"
-              submitBehavior="submit"
-              onSubmitEditing={handleSubmit}
+    <KeyboardRoom>
+      {isCramped => (
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.fill, { paddingBottom: bottom }]}>
+          <StatusBar barStyle="dark-content" />
+          {!isCramped && <View style={styles.top}>{back}</View>}
+          <FormScroll contentContainerStyle={styles.page}>
+            <Text role="heading" variant="headline">
+              {title}
+            </Text>
+            <Text color="secondary">{hint}</Text>
+            <Animated.View style={[styles.field, shake]}>
+              <TextField
+                {...input}
+                {...(form.problem !== null && { invalid: true })}
+                control={form.control}
+                name="text"
+                autoFocus
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="go"
+                submitBehavior="submit"
+                onSubmitEditing={handleSubmit}
+              />
+              {form.problem !== null && (
+                <Text role="alert" variant="label" color="danger">
+                  {form.problem}
+                </Text>
+              )}
+            </Animated.View>
+            {children}
+          </FormScroll>
+          <View style={styles.actions}>
+            {isCramped && back}
+            <Button
+              label={action}
+              loading={form.isBusy}
+              onPress={handleSubmit}
+              style={styles.fill}
             />
-            {form.problem !== null && (
-              <Text role="alert" variant="label" color="danger">
-                {form.problem}
-              </Text>
-            )}
-          </Animated.View>
-          {children}
-        </ScrollView>
-        <Button
-          label={action}
-          loading={form.isBusy}
-          aria-busy={form.isBusy}
-          onPress={() => void handleSubmit()}
-          style={styles.action}
-        />
-      </View>
-    </KeyboardAvoidingView>
+          </View>
+        </View>
+      )}
+    </KeyboardRoom>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  back: { alignSelf: 'flex-start', margin: space.sm },
+  top: { alignSelf: 'flex-start', margin: space.sm },
   page: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
   field: { gap: 6, paddingTop: space.lg, paddingBottom: space.xs },
-  action: { marginHorizontal: space.gutter, marginVertical: space.md },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.gutter,
+    marginVertical: space.md,
+  },
 });

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
@@ -22,6 +22,7 @@ interface SharePanelProps {
   photo: Photo;
 }
 
+const STATUS_WIDTH = 180;
 const WAYS_OUT = {
   waiting: 'common.cancel',
   sending: 'common.cancel',
@@ -53,6 +54,7 @@ export default function SharePanel({ visit, photo }: SharePanelProps): ReactElem
   const { photoSharing, settings } = useStores();
   const signIn = useSignIn();
   const status = useStatusOf(photo);
+  const flexBasis = STATUS_WIDTH * useWindowDimensions().fontScale;
 
   async function queue(): Promise<void> {
     if (await signIn()) {
@@ -85,7 +87,7 @@ export default function SharePanel({ visit, photo }: SharePanelProps): ReactElem
   const { state } = status;
   return (
     <Card style={styles.panel}>
-      <View accessible aria-live="polite" style={styles.status}>
+      <View accessible aria-live="polite" style={[styles.status, { flexBasis }]}>
         <View style={styles.line}>
           <Icon {...SHARE_MARKS[state]} size={18} />
           <Text variant="strong">{t(`sharing.states.${state}`)}</Text>
@@ -117,7 +119,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingVertical: space.md,
   },
-  status: { flexGrow: 1, flexBasis: 180, gap: 2 },
+  status: { flexGrow: 1, flexShrink: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   actions: { flexShrink: 1, flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/layout/Screen';
@@ -16,11 +16,15 @@ import Thumbnail from '../photos/Thumbnail';
 import { useSharing } from './useShareStatus';
 
 const CELL_PADDING = space.md / 2;
+/** What two columns need at the usual text size, for each state's name to fit on its photo. */
+const TWO_COLUMNS_WIDTH = 280;
 
 /** Every photo that the user chose to share. Those that need attention come first. */
 export default function SharedPhotosScreen(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width < TWO_COLUMNS_WIDTH * fontScale ? 1 : 2;
   const places = usePlaces();
   const format = useFormat();
   const history = useHistory();
@@ -39,7 +43,7 @@ export default function SharedPhotosScreen(): ReactElement {
           ({ state }) => state !== 'failed',
           ({ state }) => state === 'shared',
         ])}
-        numColumns={2}
+        numColumns={columns}
         keyExtractor={({ photo }) => photo.id}
         contentContainerStyle={[styles.list, { paddingBottom: bottom + space.gutter }]}
         renderItem={({ item: { visit, photo } }) => {
@@ -50,7 +54,7 @@ export default function SharedPhotosScreen(): ReactElement {
                 photo={photo}
                 label={t('community.photoOf', { park })}
                 spellsState
-                style={styles.picture}
+                style={{ ...styles.picture, aspectRatio: 2 / columns }}
               />
               <Text variant="label" numberOfLines={1} style={styles.park}>
                 {park}
@@ -80,6 +84,6 @@ export default function SharedPhotosScreen(): ReactElement {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter - CELL_PADDING },
   cell: { padding: CELL_PADDING, paddingBottom: space.md },
-  picture: { width: '100%', aspectRatio: 1 },
+  picture: { width: '100%' },
   park: { paddingTop: space.sm },
 });

@@ -27,11 +27,6 @@ export function useSharing(): SharingState {
   return useStore(photoSharing);
 }
 
-/** Gives the way to tell where a photo stands, and renders again when that may have changed. */
-export function useShareStatus(): SharingState['statusOf'] {
-  return useSharing().statusOf;
-}
-
 /** Where a photo in view stands. If it is shared, the server is asked whether it still is. */
 export function useStatusOf(photo: SharedPhoto): ShareStatus {
   const { photoSharing } = useStores();
