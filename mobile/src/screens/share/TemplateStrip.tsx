@@ -1,6 +1,7 @@
+import { clamp } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ProLock from '../../components/ProLock';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
@@ -18,6 +19,7 @@ interface TemplateStripProps extends Pick<CardProps, 'material'> {
 }
 
 const SIDE = 66;
+const MOST_GROWTH = 1.3;
 const options: CardOptions = { ...DEFAULT_OPTIONS, format: 'square' };
 
 export default function TemplateStrip({
@@ -27,6 +29,7 @@ export default function TemplateStrip({
 }: TemplateStripProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const width = (SIDE + 10) * clamp(useWindowDimensions().fontScale, 1, MOST_GROWTH);
   const miniatures = useMemo(
     () =>
       TEMPLATES.filter(({ isEmpty }) => !isEmpty?.(material)).map(template => ({
@@ -55,7 +58,7 @@ export default function TemplateStrip({
           role="radio"
           aria-checked={template === chosen}
           onPress={() => onChoose(template)}
-          style={styles.choice}>
+          style={[styles.choice, { width }]}>
           <View
             aria-hidden
             style={[
@@ -68,7 +71,7 @@ export default function TemplateStrip({
             centered
             variant="caption"
             color={template === chosen ? 'text' : 'secondary'}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={MOST_GROWTH}>
             {t(`shareCard.templates.${template.name}`)}
           </Text>
           {template.isPro && <ProLock compact style={styles.lock} />}
@@ -81,7 +84,7 @@ export default function TemplateStrip({
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   row: { gap: space.xs, paddingHorizontal: space.lg },
-  choice: { width: SIDE + 10, alignItems: 'center', gap: space.xs },
+  choice: { alignItems: 'center', gap: space.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.control },
   blank: { borderRadius: radius.tag },
   lock: { position: 'absolute', top: 0, right: 0, borderWidth: 1.5 },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AdSlot from '../../components/AdSlot';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -38,6 +38,7 @@ export default function StatsScreen(): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const periodName = usePeriodName();
+  const { fontScale } = useWindowDimensions();
   const isPro = useIsPro();
   const { ledger, credits, places } = useSummary();
   const log = useWholeLog();
@@ -79,7 +80,7 @@ export default function StatsScreen(): ReactElement {
 
   return (
     <TabScreen title={t('tabs.Stats')} accessory={hasVisits && controls}>
-      <View style={[styles.row, styles.figures]}>
+      <View style={[styles.row, { columnGap: space.lg * fontScale }]}>
         {FIGURES.map(name => (
           <Figure
             key={name}
@@ -127,5 +128,4 @@ export default function StatsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  figures: { columnGap: space.lg },
 });

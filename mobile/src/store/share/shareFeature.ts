@@ -6,7 +6,7 @@ import type { CoreStores, Feature } from '../coreStores';
 
 const FOLDER = 'cards';
 
-export interface CardJob {
+interface CardJob {
   /** Goes into the files' names, so it is plain ASCII. */
   name: string;
   format: CardFormat;

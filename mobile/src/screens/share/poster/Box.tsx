@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useFrame } from './frame';
 
-export interface BoxProps extends ViewStyle {
+interface BoxProps extends ViewStyle {
   row?: boolean;
   /** In degrees, clockwise. */
   tilt?: number;
