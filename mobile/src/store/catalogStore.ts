@@ -4,6 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import bundled from '../../assets/catalog.json';
 import type { Locale } from '../device/system';
+import { mergedId } from '../domain/places/merges';
 import {
   isOwn,
   NO_OWN_ENTRIES,
@@ -75,10 +76,11 @@ export function createCatalogStore(persistence: Persistence, locale: Locale): Ca
       return id;
     },
 
-    async addAttraction(parkId, input) {
+    async addAttraction(shownParkId, input) {
       let id = ownId(uuid());
       await own.update(entries => {
-        const { attractions } = entries;
+        const { attractions, merges } = entries;
+        const parkId = mergedId(shownParkId, merges);
         const twin = attractions.find(
           other => other.parkId === parkId && other.name === input.name,
         );

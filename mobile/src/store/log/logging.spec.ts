@@ -194,6 +194,14 @@ describe('what the catalog lacks', () => {
     expect(places.attractionsOf(parkId)).toMatchObject([{ id: attractionId, genre: 'kids' }]);
   });
 
+  it('is added to the park that its own has just been merged into', async () => {
+    const { catalog, ownEntries } = await launch();
+    const parkId = await catalog.addPark('Fujikyu');
+    await ownEntries.merge(parkId, FUJI_Q);
+    const id = await catalog.addAttraction(parkId, { name: '足湯', genre: 'other' });
+    expect(catalog.getState().places.attraction(id).parkId).toBe(FUJI_Q);
+  });
+
   it('still names a record whose id is unknown', () => {
     const { places } = app.catalog.getState();
     expect(places.attraction('moon-land.big-dipper')).toMatchObject({
