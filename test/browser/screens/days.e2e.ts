@@ -39,7 +39,7 @@ tour(
     await check('park picker without a match');
     await press(starting(t('parkPicker.addNamed', { name: park })));
     await press(t('parkPicker.addAndCheckIn'));
-    await check('empty visit');
+    await check('empty visit', rules);
 
     await press(t('visit.ride'));
     await check('empty ride form');
@@ -111,7 +111,7 @@ tour(
       ['entryTime', '09:00'],
       ['exitTime', '11:00'],
     ] as const) {
-      await press(starting(t(`visit.${key}`)));
+      await press(starting(`${t(`visit.${key}`)}:`));
       await app.pickDateTime(time);
     }
     await press(t('common.save'));

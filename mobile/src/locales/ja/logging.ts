@@ -120,7 +120,7 @@ export const logging: Translation<typeof english> = {
     wait: '{{minutes}}分待ち',
     emptyTitle: 'まだ記録がありません',
     emptyHint: 'ライド、食事、写真、メモが時間順に並びます。',
-    alreadyHome: '帰宅後なら、まず時刻を設定',
+    alreadyHome: '帰宅後ならまず時刻を設定',
     delete: 'この来園を削除',
     deleteTitle: 'この来園を削除しますか？',
     deleteMessage:

@@ -45,7 +45,7 @@ export default function VisitHeader({ visit }: VisitHeaderProps): ReactElement {
         role="link"
         onPress={() => navigation.navigate('ParkDetail', { parkId: park.id })}
         style={styles.park}>
-        <Text role="heading" variant="title" style={styles.name}>
+        <Text role="heading" variant="title" numberOfLines={3} style={styles.name}>
           {format.name(park)}
         </Text>
         <Icon name="chevron-right" color="secondary" />
