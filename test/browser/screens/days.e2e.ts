@@ -160,7 +160,9 @@ tour(
     await press(t('history.jump'));
     await button(page.getByRole('dialog'), /^2025/).click();
     await expect(page.getByRole('heading', { name: /2025/ }).first()).toBeInViewport();
-    await page.mouse.click(215, 200);
+    await button(page, /\d rides|ライド\d/)
+      .first()
+      .dispatchEvent('click');
     await button(page, t('visit.delete')).waitFor();
     await check('locked visit');
   },

@@ -9,7 +9,7 @@ export interface CommonAttraction {
   genre: Genre;
 }
 
-const COMMON: CommonAttraction[] = [
+export const COMMON_ATTRACTIONS: CommonAttraction[] = [
   { name: 'Ferris wheel', nameJa: '観覧車', genre: 'flat' },
   { name: 'Go-karts', nameJa: 'ゴーカート', genre: 'other' },
   { name: 'Merry-go-round', nameJa: 'メリーゴーラウンド', genre: 'flat' },
@@ -21,27 +21,13 @@ const COMMON: CommonAttraction[] = [
   { name: 'Stage show', nameJa: 'ステージショー', genre: 'show' },
 ];
 
-const TELLING_WORDS: CommonAttraction[] = [
-  ...COMMON,
-  { name: 'Coaster', nameJa: 'コースター', genre: 'coaster' },
-  { name: 'Parade', nameJa: 'パレード', genre: 'show' },
-];
-
-/** The genre that a name gives away, if it does. */
-export function genreInName(typed: string): Genre | undefined {
-  const text = foldText(typed);
-  return TELLING_WORDS.find(({ name, nameJa }) =>
-    [name, nameJa].some(word => text.includes(foldText(word))),
-  )?.genre;
-}
-
 /** What most small parks have, for one whose line-up the catalog lacks, less what is added. */
 export function commonAttractionsAt(park: Park, lineUp: readonly Attraction[]): CommonAttraction[] {
   if (lineUp.some(({ id, closed }) => !isOwn(id) && (park.closed || !closed))) {
     return [];
   }
   const added = new Set(lineUp.filter(({ id }) => isOwn(id)).map(({ name }) => foldText(name)));
-  return COMMON.filter(
+  return COMMON_ATTRACTIONS.filter(
     ({ name, nameJa }) => !added.has(foldText(name)) && !added.has(foldText(nameJa)),
   );
 }
