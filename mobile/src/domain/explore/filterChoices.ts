@@ -18,7 +18,7 @@ function districtOf(prefecture: Scope): District {
   return DISTRICTS.find(([, first]) => prefecture >= first)?.[0] ?? 'tohoku';
 }
 
-export interface FilterChoices {
+interface FilterChoices {
   prefectures: [District, Scope[]][];
   countries: Scope[];
   parkGenres: string[];

@@ -9,7 +9,7 @@ import { createMatcher, type Matcher } from '../search/matcher';
 export type OwnEntry = OwnEntries['parks' | 'attractions'][number];
 export type Listed = Park | Attraction;
 
-export interface MergeCandidates extends Matcher<Listed> {
+interface MergeCandidates extends Matcher<Listed> {
   all: readonly Listed[];
 }
 
@@ -32,7 +32,7 @@ export function mergeCandidatesOf(catalog: Catalog, entry: OwnEntry): MergeCandi
   return candidatesAt(catalog)('parkId' in entry ? entry.parkId : null);
 }
 
-export interface LikelyMatch {
+interface LikelyMatch {
   target: Listed;
   /** The names differ in spelling at most. */
   isExact: boolean;

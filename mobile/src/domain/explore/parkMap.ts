@@ -24,7 +24,7 @@ export interface Cluster extends Point {
   count: number;
 }
 
-export interface ParkMap {
+interface ParkMap {
   /** The best known first, as is `parksIn`. */
   parks: readonly LocatedPark[];
   parksIn(box: Box): LocatedPark[];
@@ -121,7 +121,7 @@ export function parkMapOf(places: Places, showsClosed: boolean): ParkMap {
   return mapsOf(places)(showsClosed);
 }
 
-export type ParkStatus = 'visited' | 'unvisited' | 'closed';
+type ParkStatus = 'visited' | 'unvisited' | 'closed';
 
 /** A closed park is closed even if it was visited. */
 export function statusOf(park: Park, visits: VisitCounts): ParkStatus {

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 import { compareText } from '../text';
 import type { Visit } from '../visits/visit';
 
-export interface RideHistory {
+interface RideHistory {
   first: Visit;
   last: Visit;
   /** Distinct dates. */

@@ -15,11 +15,11 @@ export const visitCountsOf = memoByIdentity((entries: Ledger['entries']): VisitC
   countBy(entries, entry => entry.parkId),
 );
 
-export interface PrefectureCompletion extends Completion {
+interface PrefectureCompletion extends Completion {
   region: string;
 }
 
-export interface ParkSuggestions {
+interface ParkSuggestions {
   /** Around the park that the user visits most, which needs no position. */
   around: { park: Park; nearby: NearbyPark[] } | null;
   largest: Park[];

@@ -1,13 +1,13 @@
 import { createMatcherBy, type Matcher, type Named } from './matcher';
 
-export interface SearchablePark extends Named {
+interface SearchablePark extends Named {
   id: string;
   /** An ISO code. A park of the user's own may have none. */
   country: string | null;
   closed: boolean;
 }
 
-export interface SearchableAttraction extends Named {
+interface SearchableAttraction extends Named {
   parkId: string;
   closed: boolean;
 }

@@ -10,7 +10,7 @@ export type { Named };
 
 export type Match<T> = { item: T; quality: Quality };
 
-export interface SearchOptions<T> {
+interface SearchOptions<T> {
   limit?: number;
   where?: (item: T) => boolean;
 }
@@ -28,7 +28,7 @@ export interface Matcher<T> {
   prepare(): boolean;
 }
 
-export interface MatcherOptions {
+interface MatcherOptions {
   parentOf?: ParentOf;
 }
 
