@@ -1,5 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
+import { monthsAsText } from './months';
 import { addRow, EPOCHS, SheetError, type Pace, type Sheet } from './sheet';
 import { unpack } from './unpack';
 
@@ -37,6 +38,7 @@ export async function readWorkbook(bytes: Uint8Array, pace: Pace): Promise<Sheet
 
   const is1904 = /\sdate1904="(1|true)"/.test(unpacked['xl/workbook.xml'] ?? '');
   const epoch = EPOCHS[is1904 ? 1904 : 1900];
+  const withMonths = monthsAsText(unpacked['xl/styles.xml'] ?? '', epoch);
 
   const sheets: Sheet[] = [];
   let bytesRead = 0;
@@ -44,7 +46,10 @@ export async function readWorkbook(bytes: Uint8Array, pace: Pace): Promise<Sheet
     let lastNumber = 0;
     for (const run of runsOfRows(xml, runBytes)) {
       // The library reads an error such as `#REF!` as a blank, which would pass for a count of 1.
-      const { rows, numbers } = renumber(run.replaceAll(' t="e"', ' t="str"'), lastNumber);
+      const { rows, numbers } = renumber(
+        withMonths(run).replaceAll(' t="e"', ' t="str"'),
+        lastNumber,
+      );
       (await parse({ ...frame, [path]: worksheetOf(rows) })).forEach(({ sheet, data }, index) => {
         sheets[index] ??= { name: sheet, rows: [], epoch };
         data.forEach((cells, at) => addRow(sheets[index].rows, numbers[at], textsOf(cells)));

@@ -1,3 +1,4 @@
+import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { launch, setClock } from '../../../../test/support/app';
 import { answerName, causesOf, previewFile, ridesOf } from '../../../../test/support/imports';
 
@@ -24,6 +25,16 @@ describe('a list of credits', () => {
     ],
   ])('under %s lends no date to an undated row', async (...lines) => {
     expect(datesOf(await preview(...lines)).slice(-2)).toEqual(['2018-06-14', null]);
+  });
+
+  it('in a workbook gets no day where the cell shows only a month', async () => {
+    const rows = ['mmm-yy', 'yyyy"年"m"月"', 'd-mmm-yy'].map(format => [
+      'Takabisha',
+      { value: 43617, format },
+    ]);
+    const book = await writeExcelFile([['Coaster', 'Date'], ...rows]).toBlob();
+    const file = new Uint8Array(await book.arrayBuffer());
+    expect(datesOf(await previewFile(app, file))).toEqual([null, null, '2019-06-01']);
   });
 
   it('that writes its parks out lends none to a row without one', async () => {
@@ -82,6 +93,19 @@ describe('a list of credits', () => {
     expect(idsOf(result)).toEqual(['cedar-point.raptor', 'gardaland.raptor']);
     expect(result.list.unresolved).toMatchObject([
       { cause: 'unknownPark', value: 'Zzyzx Gardens' },
+    ]);
+  });
+
+  it('may have brackets and dashes within its names', async () => {
+    const result = await preview(
+      'Big Thunder Mountain - Disneyland Park (Paris)',
+      'Space Mountain (Disneyland Park (California))',
+      'Hollywood Dream - The Ride (USJ)',
+    );
+    expect(result.list.rides.map(ride => ride.parkId)).toEqual([
+      'disneyland-paris',
+      'disneyland',
+      'universal-studios-japan',
     ]);
   });
 
