@@ -8,11 +8,13 @@ import type { Visit } from '../visits/visit';
  * which shows among the snapshot's own entries.
  */
 export function stampOf(visits: readonly Visit[]): string {
-  return [
-    visits.length,
-    sumBy(visits, ({ updatedAt }) => Date.parse(updatedAt) % (1000 * DAY)),
-    sumBy(visits, each => each.rides.length + each.meals.length + each.notes.length),
-    sumBy(visits, each => [each.exitAt, each.weather, each.companions, each.note].join().length),
-    sumBy(visits, ({ photos }) => sumBy(photos, each => 1 + (each.sharedRemoteKey?.length ?? 0))),
-  ].join('.');
+  let [times, records, details, pictures] = [0, 0, 0, 0];
+  for (const visit of visits) {
+    const { exitAt, weather, companions, note } = visit;
+    times += Date.parse(visit.updatedAt) % (1000 * DAY);
+    records += visit.rides.length + visit.meals.length + visit.notes.length;
+    details += `${exitAt ?? ''},${weather ?? ''},${companions.join()},${note}`.length;
+    pictures += sumBy(visit.photos, photo => 1 + (photo.sharedRemoteKey?.length ?? 0));
+  }
+  return [visits.length, times, records, details, pictures].join('.');
 }

@@ -131,6 +131,10 @@ export function readDate(cell: string, epoch = EPOCHS[1900]): DateCell {
   return word ? readWithMonthName(word, numbers) : readNumbers(text, numbers);
 }
 
+export function isDay(cell: string): boolean {
+  return typeof readDate(splitStamp(cell).day) !== 'string';
+}
+
 /** The orders that can read every one of the cells. All of them, if the cells disagree. */
 export function fittingOrders(cells: readonly DateCell[]): readonly DateOrder[] {
   const fitting = DATE_ORDERS.filter(order =>

@@ -8,7 +8,10 @@ const BRACKETED = /^[【[<＜〈《](.+)[】\]>＞〉》]$|[:：]$/;
 const SEPARATOR = /\s*(?:[\n,;、，；→／]| \/ )(?![^(（]*[)）])\s*/;
 const COUNT =
   /\s*[(（[]?(?:(?:×|(?<![A-Za-z])[xｘ]) ?([\d０-９]+)|([\d０-９]+) ?(?:回|x|times))[)）\]]?$/;
-const PARK_AFTER = /^(.+)(?:[(（]([^(（]+)[)）]|(?:\s[-–—]\s|[@＠])(.+))$/;
+const PARK_AFTER = [
+  /^(.+?)[(（]([^()（）]+(?:[(（][^()（）]+[)）])?)[)）]$/,
+  /^(.+)(?:\s[-–—]\s|[@＠])(.+)$/,
+];
 
 /** `・Fujiyama`, `12. Fujiyama` and `【Fujiyama】` are all `Fujiyama`. */
 export function withoutMarks(text: string): string {
@@ -27,9 +30,12 @@ export function splitCount(text: string): [string, string] {
 }
 
 /** `Raptor (Cedar Point)` and `Raptor - Cedar Point` are `Raptor` and `Cedar Point`. */
-export function splitPark(text: string): [string, string] {
-  const [, name = text, inBrackets, afterDash = ''] = PARK_AFTER.exec(text) ?? [];
-  return [name.trim(), (inBrackets ?? afterDash).trim()];
+export function splitPark(text: string, isPark?: (name: string) => boolean): string[] {
+  const readings = compact(PARK_AFTER.map(pattern => pattern.exec(text))).map(([, name, park]) => [
+    name.trim(),
+    park.trim(),
+  ]);
+  return readings.find(([, park]) => isPark?.(park)) ?? readings[0] ?? [text, ''];
 }
 
 /** A cell's first name, with nothing around it. */

@@ -1,7 +1,7 @@
 import { compact, memoize, once, uniq } from 'es-toolkit';
 import { memoByIdentity } from '../memo';
 import type { Attraction, Park, Places } from '../places/places';
-import { foldText } from '../search/fold';
+import { foldNames, foldText } from '../search/fold';
 import { createMatcher, type Match, type Matcher, type Named } from '../search/matcher';
 import { LIMITS } from '../visits/visit';
 import { plain, readCount, readTime } from './cells';
@@ -31,6 +31,7 @@ export interface Finder {
 }
 
 const MAX_CANDIDATES = 8;
+const DIVIDER = '\0';
 const SUFFIX = /[[(（【［][^[(（【［]{1,40}[\])）】］]$/;
 /** In a shorter name, one letter makes another word. */
 const SHORTEST_GUESS = 5;
@@ -45,7 +46,18 @@ function namesOf({ name, nameJa, reading, aliases }: Named): string[] {
   return compact([name, nameJa, reading, ...aliases]);
 }
 
-const keyOf = (name: string): string => foldText(name.replace(/^(the\s+|ザ[・\s]+)/i, ''));
+const ARTICLE = /^(the\s+|ザ[・\s]+)/i;
+const keyOf = (name: string): string => foldText(name.replace(ARTICLE, ''));
+
+/** Gives the name that a cell spells, with none of the search's slow look for typos. */
+function spellingsOf(entries: readonly Named[]): (cell: string) => string | undefined {
+  const byKey = once(() => {
+    const names = entries.flatMap(namesOf).filter(name => !name.includes(DIVIDER));
+    const { text } = foldNames(names.map(name => name.replace(ARTICLE, '')).join(DIVIDER));
+    return new Map(text.split(DIVIDER).map((key, index) => [key || names[index], names[index]]));
+  });
+  return cell => (isWord(cell) ? byKey().get(keyOf(cell) || cell) : undefined);
+}
 
 export function isNamed(entry: Named, name: string): boolean {
   const key = keyOf(name);
@@ -125,17 +137,14 @@ export const finderOf = memoByIdentity((places: Places): Finder => {
     );
   });
   const isOrnate = (name: string): boolean => bareName(name) !== name;
-  const ornateKeys = once(
-    () => new Set(places.attractions.flatMap(namesOf).filter(isOrnate).map(keyOf)),
-  );
+  const parkSpelt = spellingsOf(places.parks);
+  const attractionSpelt = spellingsOf(places.attractions);
   const finder: Finder = {
-    isPark: cell => isWord(cell) && finder.park(cell).candidates.some(park => isNamed(park, cell)),
+    isPark: cell => Boolean(parkSpelt(cell)),
     isAttraction: cell =>
       isWord(cell) &&
-      uniq([cell, splitSuffix(bareName(cell))[0]]).some(name =>
-        finder.attraction(name, null).candidates.some(ride => isNamed(ride, name)),
-      ),
-    isWholeName: cell => isOrnate(cell) && ornateKeys().has(keyOf(cell)),
+      Boolean(attractionSpelt(cell) ?? attractionSpelt(splitSuffix(bareName(cell))[0])),
+    isWholeName: cell => isOrnate(cell) && isOrnate(attractionSpelt(cell) ?? ''),
     attraction: (name, parkId) => attractionsIn(parkId)(name),
     // A loose match could credit a whole trip to another continent, so a park's must be exact.
     park: memoize((name: string) => {

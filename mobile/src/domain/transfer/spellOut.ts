@@ -41,20 +41,22 @@ function cellReader(
 ): (cell: string) => Mention[] {
   const divided = (split: (text: string) => string[]): string[][] =>
     samples
+      .filter(cell => cell.length <= LIMITS.note)
       .map(cell => split(withoutMarks(cell)))
       .filter(([, second]) => second)
       .slice(0, SAMPLE.values);
   const holdsSeveral = divided(splitNames).some(
     names => names.slice(0, SAMPLE.values).filter(finder.isAttraction).length > 1,
   );
-  const holdsParks = !hasParks && divided(splitPark).some(([, park]) => finder.isPark(park));
+  const withPark = (text: string): string[] => splitPark(text, finder.isPark);
+  const holdsParks = !hasParks && divided(withPark).some(([, park]) => finder.isPark(park));
 
   function read(text: string): Mention {
     if (text.length > LIMITS.note || finder.isWholeName(text)) {
       return { name: text, park: '', count: '' };
     }
     const [rest, count] = splitCount(withoutMarks(text));
-    const [name, park] = holdsParks ? splitPark(rest) : [rest, ''];
+    const [name, park] = holdsParks ? withPark(rest) : [rest, ''];
     return { name, park, count };
   }
   const isList = (cell: string): boolean =>
