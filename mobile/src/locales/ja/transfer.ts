@@ -51,7 +51,7 @@ export const transfer: Translation<typeof english> = {
     },
     all: '3つまとめて書き出す',
     noBackup: '写真とバッジは含まれません。機種変更にはバックアップを使ってください。',
-    emptyTitle: '書き出す記録がありません',
+    emptyTitle: '記録がありません',
     emptyHint: 'パークにチェックインすると、ここから書き出せます。',
     failed: 'ファイルを作成できませんでした。空き容量を確認して、もう一度お試しください。',
   },
@@ -59,7 +59,7 @@ export const transfer: Translation<typeof english> = {
     title: '取り込み',
     row: '表データを取り込む',
     rowHint: 'CSV・TSV・Excelから',
-    headline: 'これまでの乗車記録も、\nまとめて半券に',
+    headline: 'これまでの記録も、\nまとめて半券に',
     intro:
       '列の名前や順番は自由です。追加する前に、読み取った内容を確認できます。日付のない行は「乗ったことがある」になります。',
     example: {
@@ -74,7 +74,7 @@ export const transfer: Translation<typeof english> = {
     chooseAnother: '別のファイルを選ぶ',
     limits: `${MAX_ROWS}・${MAX_SIZE}まで`,
     formats: 'CSV・TSV・Excel（xlsx）',
-    freePreview: 'プレビューは無料、取り込みはPro限定です。',
+    freePreview: 'プレビューは無料、取り込みはPro限定',
     preview: 'プレビュー',
     complete: '取り込み完了',
     figures: { rides: 'ライド', visits: '来園', credits: '体験済み' },
@@ -113,7 +113,7 @@ export const transfer: Translation<typeof english> = {
     fillDowns: {
       samePark: '同じパークなら上と同じ日',
       always: 'パークが違っても上と同じ日',
-      never: '日付なし（乗ったことがある）',
+      never: '日付なし（体験済み）',
     },
 
     names: {
@@ -126,7 +126,7 @@ export const transfer: Translation<typeof english> = {
         'この名前は一覧にありません。別の名前で検索するか、自分だけの項目として追加できます。',
       readAs: '{{name}}として取り込み',
       choose: { park: 'パークを選択', attraction: 'アトラクションを選択' },
-      whereOwn: '「{{name}}」があるパーク',
+      whereOwn: '「{{name}}」は\nどこにありますか？',
       own: '自分で追加',
       skip: '取り込まない',
       skipped: '取り込まない',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { present } from '../../components/feedback/overlays';
 import type { IconName } from '../../components/Icon';
 import ListRow from '../../components/ListRow';
+import { isNamed } from '../../domain/transfer/names';
 import type { NameAnswer, NameQuestion } from '../../domain/transfer/rideList';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlaces } from '../../hooks/useLog';
@@ -58,8 +59,9 @@ export default function NameItem({ question }: NameItemProps): ReactElement {
     if (answer) {
       return t(answer.kind === 'own' ? 'import.names.own' : 'import.names.skipped');
     }
-    if (candidateIds.length === 1) {
-      return t('import.names.maybe', { name: format.name(places[kind](candidateIds[0])) });
+    const candidates = candidateIds.map(id => places[kind](id));
+    if (candidates.length > 0 && !candidates.some(entry => isNamed(entry, name))) {
+      return t('import.names.maybe', { name: format.name(candidates[0]) });
     }
     return t(candidateIds.length > 0 ? `import.names.choose.${kind}` : 'import.names.notListed');
   }
