@@ -3,6 +3,8 @@ import { button, group, openTab, starting } from '../support/steps';
 import { tour } from '../support/tour';
 
 const now = '2026-05-02T12:00+09:00';
+/** The last thing that Share draws. */
+const miniature = page => page.getByRole('radio').getByText('Hanken').first();
 
 tour('statistics with no visit', { now }, async ({ page, t, check, checkSheet }) => {
   await openTab(page, t('tabs.Stats'));
@@ -19,7 +21,7 @@ tour('free statistics and cards', { now, log: 'newcomer' }, async ({ page, t, ch
   await button(page, t('stats.unlock')).waitFor();
   await check('stats, free');
   await button(page, t('common.share')).click();
-  await group(page, t('shareCard.preview')).waitFor();
+  await miniature(page).waitFor();
   await check('share, free');
   await page.getByRole('radio', { name: t('shareCard.formats.square') }).click();
   await page.getByRole('radio', { name: t('shareCard.templates.timeline') }).click();
@@ -49,6 +51,6 @@ tour('Wrapped', { now, log: 'fan' }, async ({ page, t, check }) => {
     await check(`wrapped, page ${index + 1}`);
     await button(page, t('wrapped.next')).click();
   }
-  await group(page, t('shareCard.preview')).waitFor();
+  await miniature(page).waitFor();
   await check('share, Wrapped page');
 });
