@@ -5,7 +5,7 @@ import { keptStorage, throwawayStorage } from './storage';
 
 export type { CaughtMail };
 
-export interface DevBackendOptions {
+interface DevBackendOptions {
   /** A free one if left out. */
   port?: number;
   /** Starts empty, lets one client sign in any number of users, and leaves nothing behind. */

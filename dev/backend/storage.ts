@@ -7,7 +7,7 @@ import { PROJECT_ROOT } from '../../backend/src/settings/settings';
 import { createThrowawayDatabase, nameOf, openDatabase } from './database';
 
 /** Where a backend keeps things, as its settings. */
-export interface Storage {
+interface Storage {
   settings: { DATABASE_URL: string; MEDIA_DIR: string; JWT_SECRET: string };
   release(): Promise<void>;
 }

@@ -7,7 +7,7 @@ const FORMATS = ['jpeg', 'png', 'webp'];
 /** Encoding shares Node's four worker threads with every file read, so it may not take them all. */
 const encoders = new Semaphore(2);
 
-export interface Encoded {
+interface Encoded {
   image: Buffer;
   thumbnail: Buffer;
   width: number;

@@ -4,7 +4,7 @@ import { readLatestRelease, type Release } from '../catalog/latest-release';
 import { PrismaService, type Transaction } from '../prisma/prisma.service';
 import { listChanges } from './changes';
 
-export interface Review {
+interface Review {
   /** The version that phones were getting when the review was made. */
   liveVersion: number;
   changes: string[];

@@ -12,7 +12,7 @@ const EXPLAINED: readonly (ErrorCode | undefined)[] = [
   'unauthorized',
 ];
 
-export interface Answer {
+interface Answer {
   status?: number;
   /** Missing when something other than the backend answered, such as a proxy. */
   code?: ErrorCode;

@@ -12,7 +12,7 @@ const failureSchema = z.enum([
   'spent',
   'refused',
 ]);
-export type Failure = z.infer<typeof failureSchema>;
+type Failure = z.infer<typeof failureSchema>;
 
 const FAILURES: Partial<Record<ErrorCode, Failure>> = {
   not_an_image: 'unreadable',

@@ -25,7 +25,7 @@ const hiddenSchema = z.object({
   ),
 });
 
-export interface DailyState {
+interface DailyState {
   /** What may be shown now: none while switched off or offline, or after a failed fetch. */
   photos: CommunityPhoto[];
   blockedTags: string[];

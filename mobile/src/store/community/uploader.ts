@@ -20,7 +20,7 @@ import type { ShareBook } from './shareBook';
 /** By an account's tag. */
 const pausesSchema = z.record(z.string(), pauseSchema);
 
-export interface Uploader {
+interface Uploader {
   wake(): void;
   /** Null while the photo is on its way. */
   waitOf(share: QueuedShare): Wait | null;
