@@ -7,9 +7,9 @@ import TopBar from '../../components/layout/TopBar';
 import Spinner from '../../components/Spinner';
 import { materialOf } from '../../domain/share/material';
 import { useStores } from '../../hooks/useStores';
+import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/params';
 import { useWholeLog } from '../stats/useWholeLog';
-import { useToday } from '../wrapped/useToday';
 import CardStudio from './CardStudio';
 
 export default function ShareScreen({ route: { params } }: ScreenProps<'Share'>): ReactElement {

@@ -4,10 +4,10 @@ import TopBar from '../../components/layout/TopBar';
 import Spinner from '../../components/Spinner';
 import { hasAnyIn } from '../../domain/stats/period';
 import { wrappedOf } from '../../domain/wrapped/wrapped';
+import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/params';
 import { useWholeLog } from '../stats/useWholeLog';
 import StoryPlayer from './StoryPlayer';
-import { useToday } from './useToday';
 import WrappedChooser from './WrappedChooser';
 
 /** Plays the route's period. With none, or one with no visit, it offers those that have some. */

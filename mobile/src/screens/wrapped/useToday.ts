@@ -1,8 +1,0 @@
-import { HOUR, localDateOf, type LocalDate } from '../../domain/time';
-import { useNow } from '../../hooks/useNow';
-import { useStores } from '../../hooks/useStores';
-
-/** On the phone's own calendar. */
-export function useToday(): LocalDate {
-  return localDateOf(useNow(HOUR), useStores().device.locale.timeZone());
-}
