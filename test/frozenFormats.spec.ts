@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createTestDevice } from './doubles/testDevice';
 import log from './fixtures/backup-v1/log.json';
+import laterValues from './fixtures/storage-v1/later-values.json';
 import values from './fixtures/storage-v1/values.json';
 import { launch } from './support/app';
 import { contentsOf, restoreInto } from './support/backups';
@@ -73,6 +74,21 @@ describe('version 1', () => {
     await (await launch(device)).log.loadAll();
 
     expect(await device.documents.sizeOf(file)).toBeNull();
+  });
+
+  test('storage opens with a takedown, a pending sign-out and a picture never saved', async () => {
+    const device = phoneWith(['photos'], { ...values, ...laterValues });
+    const unsaved = 'photos/7d0c6c1e-3b0a-4f55-9a57-2f6f0f4f8c11.jpg';
+    await device.documents.writeText(unsaved, 'picked');
+    const app = await run(device);
+    const withPhotos = log.visits.find(({ photos }) => photos.length > 0);
+    await Promise.all([app.log.loadAll(), app.photoSharing.check(withPhotos.photos[0])]);
+    await pass();
+
+    expect(states(app, withPhotos)[0]).toBe('removed');
+    expect(sent(app, 'signOut')).toEqual([['header.claims.']]);
+    expect(await device.documents.sizeOf(unsaved)).toBeNull();
+    expect(app.faults.getState()).toEqual({});
   });
 
   test('a snapshot fills a new phone', async () => {

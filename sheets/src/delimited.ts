@@ -62,17 +62,10 @@ export function* readInPieces(bytes: Uint8Array, rows: Row[]): Generator<number>
   }
 }
 
-/** A Western code page passes for Shift_JIS, with a lone kanji for each accent: `Ast駻ix`. */
-function isWestern(text: string): boolean {
-  return (
-    /[a-z][\x80-\uffff]|[\x80-\uffff][a-z]/i.test(text) && !/[\x80-\uffff]{3}|[ぁ-ヶ]/.test(text)
-  );
-}
-
 function decode(piece: Uint8Array, known?: Encoding.Encoding): string {
   const from = known ?? Encoding.detect(piece, ENCODINGS);
   const text = from ? Encoding.convert(piece, { from, to: 'UNICODE', type: 'string' }) : null;
-  if (text === null || text.includes('\0') || (from === 'SJIS' && isWestern(text))) {
+  if (text === null || text.includes('\0')) {
     throw new SheetError('not-text');
   }
   return text;
