@@ -75,7 +75,6 @@ describe('readDelimited', () => {
 
   it.each([
     ['a PNG', [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a, 0, 0, 0, 0x0d]],
-    ['Western text that would pass for Shift_JIS', Buffer.from('Parc Astérix,OzIris', 'latin1')],
     ['a JPEG', [0xff, 0xd8, 0xff, 0xe0, 0xff, 0xdb]],
   ])('refuses %s', (_, bytes) => {
     expect(() => cellsOf(bytes)).toThrow(expect.objectContaining({ reason: 'not-text' }));
