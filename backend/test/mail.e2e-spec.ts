@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { generate } from 'selfsigned';
 import { startMailCatcher } from '../../dev/backend/mailCatcher';
 import { newEmail, outcome } from './support/client';
 import { FROM_SOURCE, serve } from './support/serve';
@@ -9,9 +9,17 @@ import { useStage } from './support/stage';
 const stage = useStage({ published: false });
 
 const PASSWORD = 'p@ss/word:#1';
-const OPENSSL = `req -x509 -newkey rsa:2048 -nodes -keyout - -days 1 -subj /CN=mail
-  -addext subjectAltName=IP:127.0.0.1`;
-const pem = execFileSync('openssl', OPENSSL.split(/\s+/), { stdio: 'pipe' });
+/** A key and its certificate. */
+let pem: string;
+
+beforeAll(async () => {
+  const extensions = [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }];
+  const made = await generate([{ name: 'commonName', value: 'mail' }], {
+    algorithm: 'sha256',
+    extensions,
+  });
+  pem = `${made.private}\n${made.cert}`;
+});
 
 /** A mail server that takes mail only after a login, and notes whether each came encrypted. */
 async function startRelay(scheme: string, { startTls = true, password = PASSWORD } = {}) {
