@@ -23,8 +23,9 @@ export const FILE_DEEDS = {
     const isListable = visit?.date < '2026-12-01' && !visit.parkId.startsWith('own:');
     const { parkId, date } = isListable ? visit : anyDay();
     const ownName = `unlisted ${crypto.randomUUID()}`;
+    // No other deed rides Meteor, so no row is rightly skipped as a duplicate.
     const rows = [
-      { ...anyDay(), name: 'cyclone', count: 1 },
+      { ...anyDay(), name: 'meteor', count: 1 },
       { parkId, date, name: 'meteor', count: 2 },
       { ...anyDay(), name: ownName, count: 3 },
     ];
