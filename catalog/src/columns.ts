@@ -25,8 +25,8 @@ const SOURCE_WORDS = [
   ...UNVERIFIED_SOURCES,
 ];
 const ADDRESS = /\w\.\w/;
-/** The hobby databases, and a blog that copies their figures. */
-const RESTRICTED_SOURCE = /rcdb|captain.?coaster|zekkyo-bancho/i;
+/** The hobby databases, and sites that copy their figures. */
+const RESTRICTED_SOURCE = /rcdb|captain.?coaster|zekkyo-bancho|coaster\.fc2web/i;
 
 function oneOf<const T extends readonly string[]>(values: T): z.ZodType<T[number], string> {
   return z
