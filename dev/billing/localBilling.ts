@@ -13,7 +13,7 @@ export interface Receipt {
   isOnThisPhone: boolean;
 }
 
-export interface BillingState {
+interface BillingState {
   mode(): BillingMode;
   read(): Promise<Receipt | null>;
   write(receipt: Receipt): Promise<void>;

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { CommonServerOptions, InlineConfig, ProxyOptions } from 'vite';
 
-export interface PreviewSettings {
+interface PreviewSettings {
   /** 0 takes a free one. */
   port: number;
   /** Where `/api/*` leads. */
@@ -12,7 +12,7 @@ export interface PreviewSettings {
   inboxUrl?: string;
 }
 
-export interface Preview {
+interface Preview {
   url: string;
   stop(): Promise<void>;
 }

@@ -11,7 +11,7 @@ import type { SampleName } from './names';
 /** The newest visit is just past a free user's week for editing. */
 const DAYS_SINCE_LAST = 8;
 
-export interface LogOptions {
+interface LogOptions {
   seed: number;
   visits: number;
   /** Ride records, over all the visits. */

@@ -6,7 +6,7 @@ import type { Backend } from '../../mobile/src/api/backend';
 import { addDays, localDateOf } from '../../mobile/src/domain/time';
 import type { Disk } from '../doubles/memoryFolder';
 
-export interface Subject {
+interface Subject {
   backend: Backend;
   /** Where the backend reads an upload from. */
   disk: Disk;

@@ -34,7 +34,7 @@ interface StoredPhoto {
 }
 
 /** The backend in memory. `test/contract/` holds it to the real server's behaviour. */
-export interface MemoryBackend extends Backend {
+interface MemoryBackend extends Backend {
   /** Every request that the app made, oldest first, whatever became of it. */
   requests: { name: Name; args: unknown[] }[];
   /** Newest first. */

@@ -5,14 +5,14 @@ export const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 /** SQLite's limit on the variables of one statement. */
 export const MAX_BATCH_KEYS = 999;
 
-export interface Fault {
+interface Fault {
   /** How many calls succeed first. */
   after?: number;
   /** How many calls then fail. */
   times?: number;
 }
 
-export interface StorageWrite {
+interface StorageWrite {
   kind: 'set' | 'remove';
   keys: string[];
   /** The size of the values written, as UTF-8. */

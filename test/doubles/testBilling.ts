@@ -3,7 +3,7 @@ import { FREE, type ProStatus } from '../../mobile/src/domain/pro/status';
 import { createLocalBilling, type BillingMode, type Receipt } from '../../dev/billing/localBilling';
 
 /** The local billing, in memory. Hand the same one to a second launch to keep its subscription. */
-export interface TestBilling extends BillingService {
+interface TestBilling extends BillingService {
   mode: BillingMode;
   receipt: Receipt | null;
 }

@@ -7,7 +7,7 @@ import { aVisit, DISNEYSEA, FUJI_Q, FUJIYAMA, ride, seed, TAKABISHA } from './vi
 
 export const FIRST_BADGE = { badgeId: 'firstStub', earnedAt: '2019-03-01T01:00:00.000Z' };
 
-export async function addPhoto(app, visitId, content) {
+async function addPhoto(app, visitId, content) {
   app.device.nextPick([content]);
   const { files } = await app.photoFiles.pick('library', 1);
   await app.timeline.addPhotos(visitId, files);

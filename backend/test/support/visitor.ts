@@ -6,13 +6,13 @@ import type { Response } from 'supertest';
 import type { CaughtMail } from '../../../dev/backend/mailCatcher';
 import { Client, newEmail, outcome, type User } from './client';
 
-export interface Picture {
+interface Picture {
   width: number;
   jpeg: Buffer;
 }
 
 /** Of one that is `sending` or `withdrawing`, the server has promised nothing. */
-export interface Upload extends Picture {
+interface Upload extends Picture {
   id: string;
   key?: string;
   state: 'sending' | 'stored' | 'withdrawing' | 'withdrawn';

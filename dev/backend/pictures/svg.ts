@@ -2,7 +2,7 @@ export const WIDTH = 1600;
 export const HEIGHT = 1200;
 
 export type Point = [x: number, y: number];
-export type Dice = (from: number, to: number) => number;
+type Dice = (from: number, to: number) => number;
 
 /** Repeatable randomness, so that a scene is the same each time. */
 export function dice(seed: number): Dice {

@@ -8,7 +8,7 @@ export type Fault = 'unreadable' | 'newer';
 
 export type Stored<T = unknown> = { state: 'ok'; data: T } | { state: 'missing' | Fault };
 
-export interface Sealed {
+interface Sealed {
   head: string;
   /** Empty unless the record is too long for one value, when the head only counts these. */
   parts: string[];

@@ -1,6 +1,6 @@
 import { Mutex } from 'es-toolkit';
 
-export type Serial = <T>(task: () => Promise<T>) => Promise<T>;
+type Serial = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs tasks one at a time, in the order given. One that fails does not stop the next. */
 export function createSerial(): Serial {

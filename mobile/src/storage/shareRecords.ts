@@ -11,7 +11,7 @@ export const shareKey = (photoId: string): string => SHARES + photoId;
 /** The key says it all, so a withdrawal outlives its photo and holds nothing about it. */
 export const withdrawalKey = (uploadId: string): string => WITHDRAWALS + uploadId;
 
-export interface StoredShares {
+interface StoredShares {
   /** By the photo's id. */
   shares: [string, Share][];
   withdrawals: string[];

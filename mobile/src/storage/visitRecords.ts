@@ -4,7 +4,7 @@ import type { Records } from './records';
 
 const PREFIX = 'visit/';
 
-export interface ReadVisits {
+interface ReadVisits {
   visits: Visit[];
   /** By storage key. These records are left as they are. */
   faults: Record<string, Fault>;

@@ -3,7 +3,7 @@ import { Refusal } from '../refusal';
 import { MANIFEST_NAME } from './format';
 
 export const MEGABYTE = 1e6;
-export const GIGABYTE = 1e9;
+const GIGABYTE = 1e9;
 
 /** The sizes are those once unpacked. A twenty-year log is 11 MB, without its photos. */
 export const BACKUP_LIMITS = {

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-export interface Union<T> {
+interface Union<T> {
   /** The phone's items, then those that only the backup has. The same array if there are none. */
   items: T[];
   differing: { phone: T; backup: T }[];

@@ -87,7 +87,7 @@ function mergeBoth(phone: Visit, backup: Visit): Merged<Visit> {
   };
 }
 
-export interface Arrival {
+interface Arrival {
   /** Those of both sides, together. */
   merges: Merges;
   hasActiveVisit: boolean;

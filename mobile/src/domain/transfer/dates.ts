@@ -11,7 +11,7 @@ export type Readings = Partial<Record<DateOrder, LocalDate>>;
 /** `undated` is a cell with no day in it: blank, or only a year or a month. */
 export type DateCell = Readings | 'undated' | 'noYear' | 'badDate';
 
-export interface Stamp {
+interface Stamp {
   day: string;
   /** Minutes since midnight, on the park's clock unless `utcOffset` says otherwise. */
   time: number | null | undefined;

@@ -50,7 +50,7 @@ type Line<Table extends ExportTable> = Partial<
 >;
 
 /** The words of the language that a file is written in. */
-export interface Wording {
+interface Wording {
   name(entry: { name: string; nameJa: string | null }): string;
   genres: Record<Genre, string>;
   seats: Record<Seat, string>;

@@ -37,7 +37,7 @@ export function usualFillDown(layout: Layout): FillDown {
 }
 
 /** What a row itself says. */
-export interface Written {
+interface Written {
   date: string;
   park: Resolution | null;
   hasRide: boolean;

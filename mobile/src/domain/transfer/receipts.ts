@@ -18,7 +18,6 @@ const runSchema = z.object({
   creditIds: z.array(z.string()),
   ownIds: z.array(z.string()),
 });
-export type Run = z.infer<typeof runSchema>;
 
 /** What it takes to undo an import. It is stored before anything else is. */
 const receiptSchema = z.object({

@@ -66,7 +66,7 @@ const ASKED_CAUSES = [
   'unknownAttraction',
 ] as const;
 
-export type Cause =
+type Cause =
   | (typeof ASKED_CAUSES)[number]
   | 'skipped'
   | 'noAttraction'

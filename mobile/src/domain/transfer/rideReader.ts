@@ -15,7 +15,7 @@ import { MAX_DAILY_COUNT, Problem, type ListedRide, type Surroundings } from './
 export type Fields = Record<Role, string>;
 
 /** A row whose names are settled. */
-export interface PlacedRow extends Pick<
+interface PlacedRow extends Pick<
   ListedRide,
   'row' | 'line' | 'parkId' | 'attractionId' | 'timeZone'
 > {

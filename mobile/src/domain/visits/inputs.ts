@@ -40,7 +40,7 @@ export type NoteInput = z.output<typeof noteInputSchema>;
 
 export const dayNoteInputSchema = z.object({ note });
 
-export const companionSchema = textField(LIMITS.companion, 'rules.companionTooLong');
+const companionSchema = textField(LIMITS.companion, 'rules.companionTooLong');
 
 /** A name that was typed but not yet made a chip counts too. */
 export const companionsInputSchema = z

@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePlaces } from '../../hooks/useLog';
 import { themeColorOf } from '../../theme/accents';
 
-export interface ConflictTexts {
+interface ConflictTexts {
   subject: string;
   /** Where it is, such as the visit that holds it. */
   place: string;

@@ -10,7 +10,7 @@ import { eachWatched } from './watch';
 export type Files = Pick<Device, 'archiver' | 'cache' | 'diskSpace' | 'documents'>;
 
 /** A visit as it stands in a page: unchecked but for its id. */
-export type RawVisit = { id: string };
+type RawVisit = { id: string };
 
 const ZIP_SIGNATURE = [0x50, 0x4b].join();
 

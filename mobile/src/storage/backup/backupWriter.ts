@@ -17,7 +17,7 @@ const VISITS_PER_PAGE = 100;
 /** One setting covers the whole zip, and compressing photos takes long and gains nothing. */
 const MOST_PHOTO_BYTES_TO_COMPRESS = 50 * MEGABYTE;
 
-export interface BackupSource {
+interface BackupSource {
   fileName: string;
   createdAt: Instant;
   history: readonly Visit[];

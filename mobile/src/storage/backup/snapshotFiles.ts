@@ -29,7 +29,7 @@ export interface Snapshot {
   reader: BackupReader;
 }
 
-export interface FoundSnapshots {
+interface FoundSnapshots {
   /** Newest first. */
   snapshots: Snapshot[];
   unopenedPaths: string[];

@@ -7,7 +7,7 @@ import { openOnce } from './openOnce';
 
 const ASK_EVERY = 5 * MINUTE;
 
-export interface Takedowns {
+interface Takedowns {
   /** What the server last said of an upload. Undefined while it is on show, or will be. */
   of(uploadId: string): Takedown | undefined;
   /** Asks the server in the background, unless it was asked a moment ago. */
