@@ -3,17 +3,13 @@ import Papa from 'papaparse';
 
 export type Cell = string | number | null;
 
-const FORMULA = /[=+\-@＝＋－＠\t\r]/;
+const FORMULA = String.raw`[=+\-@＝＋－＠\t\r]`;
 /** What a spreadsheet would turn into a number or a date, as it does seats `1-2` and `007`. */
-const FIGURE =
-  /(?=\D*\d|.*?[０-９])(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*)?[\d０-９ .,:/%$¥€£()e．，：／％￥（）－年月日時分-]+$|(?:true|false)$/;
+const FIGURE = String.raw`(?=\D*\d|.*?[０-９])(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*)?[\d０-９ .,:/%$¥€£()e．，：／％￥（）－年月日時分-]+$|(?:true|false)$`;
 /** These show as they were written, and the dates and times of a table are meant as such. */
-const HARMLESS = /(?:0|[1-9]\d{0,9}|\d{4}-\d\d-\d\d|\d\d+:\d\d)$/;
+const HARMLESS = String.raw`(?:0|[1-9]\d{0,9}|\d{4}-\d\d-\d\d|\d\d+:\d\d)$`;
 /** Text that already has apostrophes gets one more, so that taking one off always gives it back. */
-const NEEDS_GUARD = new RegExp(
-  `^'*(?:${FORMULA.source}|(?!${HARMLESS.source})(?:${FIGURE.source}))`,
-  'i',
-);
+const NEEDS_GUARD = new RegExp(`^'*(?:${FORMULA}|(?!${HARMLESS})(?:${FIGURE}))`, 'i');
 
 /** Gives a writer of CSV lines in UTF-8, to follow `csvHeader` or other lines. */
 export function csvWriter(): (rows: Cell[][]) => Uint8Array {
