@@ -96,7 +96,7 @@ test('Home, Stats and Wrapped still say 1 January in Los Angeles', async ({ app,
   await expect(button(page, 'Check out')).toBeHidden();
   await app.setZone('America/Los_Angeles');
   await app.restart();
-  await expect(button(page, /^Jan 1 Fuji-Q Highland/)).toBeVisible();
+  await expect(button(page, /^Jan 1 2026 Fuji-Q Highland/)).toBeVisible();
 
   await openTab(page, 'Stats');
   await button(page, 'Period: All time').click();

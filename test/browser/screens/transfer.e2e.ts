@@ -96,7 +96,7 @@ tour('previewing credits for free', { now: NOW }, async context => {
 
 tour('exporting nothing', { now: NOW }, async context => {
   await open(context, context.t('export.title'));
-  await context.page.getByText(context.t('export.emptyTitle')).waitFor();
+  await context.page.getByText(context.t('export.emptyTitle'), { exact: true }).waitFor();
   await context.check('export empty');
 });
 
