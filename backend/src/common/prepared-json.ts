@@ -12,28 +12,31 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 export class PreparedJson {
   private constructor(
     private readonly etag: string,
-    private readonly plain: Buffer,
+    private readonly plain: Buffer | string,
     private readonly compressed: { encoding: string; body: Buffer }[],
   ) {}
 
   static async from(json: string): Promise<PreparedJson> {
+    const etag = `W/"${digest(json).slice(0, 32)}"`;
     const plain = Buffer.from(json);
-    const compressed =
-      plain.length < WORTH_COMPRESSING_BYTES
-        ? []
-        : [
-            { encoding: 'br', body: await promisify(brotliCompress)(plain, BROTLI) },
-            { encoding: 'gzip', body: await promisify(gzip)(plain, { level: 9 }) },
-          ];
-    return new PreparedJson(`W/"${digest(json).slice(0, 32)}"`, plain, compressed);
+    // Node writes a string together with the headers, and a buffer apart from them.
+    return plain.length < WORTH_COMPRESSING_BYTES
+      ? new PreparedJson(etag, json, [])
+      : new PreparedJson(etag, plain, [
+          { encoding: 'br', body: await promisify(brotliCompress)(plain, BROTLI) },
+          { encoding: 'gzip', body: await promisify(gzip)(plain, { level: 9 }) },
+        ]);
   }
 
   send(response: Response): void {
-    response.setHeader('Vary', 'Accept-Encoding');
+    const varies = this.compressed.length > 0;
+    if (varies) {
+      response.setHeader('Vary', 'Accept-Encoding');
+    }
     if (answerUnchanged(response, this.etag, 'public')) {
       return;
     }
-    const accepted = this.compressed.length > 0 ? response.req.acceptsEncodings() : [];
+    const accepted = varies ? response.req.acceptsEncodings() : [];
     const choice = this.compressed.find(({ encoding }) => accepted.includes(encoding));
     if (choice) {
       response.setHeader('Content-Encoding', choice.encoding);
