@@ -84,3 +84,8 @@ export type ChosenStatus =
   | { state: 'failed'; failure: Failure };
 
 export type ShareStatus = ChosenStatus | { state: 'private' };
+
+/** A hidden photo is still there, and a moderator may show it again. */
+export function isOnServer({ state }: ShareStatus): boolean {
+  return state === 'shared' || state === 'hidden';
+}

@@ -1,5 +1,6 @@
 import { compact, isEqual, uniq } from 'es-toolkit';
 import { Refusal } from '../refusal';
+import { yearOf } from '../stats/period';
 import { idOf, type Visit, type VisitChange } from '../visits/visit';
 import {
   applyChanges,
@@ -27,7 +28,6 @@ export interface Summary {
 export const EMPTY_SUMMARY: Summary = { years: {}, parks: {}, activeId: null };
 
 const isClosed = (visit: Visit): boolean => visit.status === 'closed';
-const yearOf = (visit: Visit): string => visit.date.slice(0, 4);
 
 /** The changes as they look to a ledger of only some of the visits. */
 function among(changes: readonly VisitChange[], counts: (visit: Visit) => boolean): VisitChange[] {
@@ -59,7 +59,7 @@ export function summaryAfter(summary: Summary, changes: readonly VisitChange[]):
   }
   const years = { ...summary.years };
   const visits = compact(closed.flatMap(({ before, after }) => [before, after]));
-  for (const year of uniq(visits.map(yearOf))) {
+  for (const year of uniq(visits.map(visit => yearOf(visit.date)))) {
     years[year] = entriesAfter(
       years[year] ?? [],
       among(closed, visit => visit.date.startsWith(year)),

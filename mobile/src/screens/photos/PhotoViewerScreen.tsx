@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm } from '../../components/feedback/confirm';
 import IconButton from '../../components/IconButton';
 import IconDisc from '../../components/IconDisc';
+import { isOnServer } from '../../domain/community/shares';
 import type { Photo } from '../../domain/visits/visit';
 import { useFormat } from '../../hooks/useFormat';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -22,7 +23,7 @@ function PhotoViewerScreen({ visit, params }: VisitScreenProps<'PhotoViewer'>): 
   const { photoFiles, photoSharing, timeline } = useStores();
 
   async function handleDelete(photo: Photo): Promise<void> {
-    const isShared = ['shared', 'hidden'].includes(photoSharing.getState().statusOf(photo).state);
+    const isShared = isOnServer(photoSharing.getState().statusOf(photo));
     const message = t(isShared ? 'sharing.deleteMessage' : 'photos.deleteMessage');
     const question = { title: t('photos.deleteTitle'), message };
     if (await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true })) {

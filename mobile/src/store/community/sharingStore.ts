@@ -4,6 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import {
   idToWithdraw,
+  isOnServer,
   type Share,
   type SharedPhoto,
   type ShareStatus,
@@ -131,7 +132,7 @@ export function createSharingStore(online: Online): SharingStore {
     async check(photo) {
       await book.load();
       const uploadId = idToWithdraw(photo, book.shares.get(photo.id));
-      if (uploadId && ['shared', 'hidden'].includes(statusOf(photo).state)) {
+      if (uploadId && isOnServer(statusOf(photo))) {
         await takedowns.check(uploadId);
       }
     },
